@@ -1,0 +1,1 @@
+"""The Findline server: email sign-in and connections to listing services."""

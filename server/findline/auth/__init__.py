@@ -1,0 +1,1 @@
+"""Email sign-in, sessions and accounts."""

@@ -1,0 +1,11 @@
+"""Rewrites openapi.json, from which the app's API types are generated."""
+
+import json
+from pathlib import Path
+
+from findline.main import create_api
+
+OPENAPI_PATH = Path(__file__).parent.parent / "openapi.json"
+
+if __name__ == "__main__":
+    OPENAPI_PATH.write_text(json.dumps(create_api().openapi(), indent=2) + "\n", newline="\n")

@@ -1,0 +1,1 @@
+"""One client for each listing service, behind the Provider protocol."""

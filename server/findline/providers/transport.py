@@ -1,0 +1,104 @@
+"""HTTP to the listing services, and the failures that mean the same at all of them."""
+
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from http.cookiejar import CookieJar, DefaultCookiePolicy
+from typing import Any, TypeVar
+
+import httpx2
+import structlog
+from pydantic import TypeAdapter, ValidationError
+from tenacity import retry, retry_if_exception_type, stop_after_attempt
+
+from findline.errors import ApiError, ErrorCode
+
+logger = structlog.get_logger()
+
+Body = TypeVar("Body")
+
+# Longer than limit_upstream_time allows, because a token refresh outlives its request.
+SOCKET_TIMEOUT_SECONDS = 30
+DEFAULT_RETRY_AFTER_SECONDS = 60
+
+
+def create_http_client() -> httpx2.AsyncClient:
+    return httpx2.AsyncClient(
+        # All users share this client, so it must never store a cookie.
+        cookies=CookieJar(DefaultCookiePolicy(allowed_domains=[])),
+        headers={"User-Agent": "Findline"},
+        timeout=SOCKET_TIMEOUT_SECONDS,
+        limits=httpx2.Limits(max_connections=500, max_keepalive_connections=500),
+    )
+
+
+@asynccontextmanager
+async def limit_upstream_time(timeout_seconds: float) -> AsyncIterator[None]:
+    """Sets one deadline for all the upstream calls of a request."""
+    try:
+        async with asyncio.timeout(timeout_seconds):
+            yield
+    except TimeoutError as error:
+        raise ApiError(ErrorCode.UPSTREAM_TIMEOUT) from error
+
+
+@retry(
+    retry=retry_if_exception_type((httpx2.NetworkError, httpx2.RemoteProtocolError)),
+    stop=stop_after_attempt(2),
+    reraise=True,
+)
+async def get_with_retry(client: httpx2.AsyncClient, url: str, **options: Any) -> httpx2.Response:
+    return await client.get(url, **options)
+
+
+async def send_request(
+    client: httpx2.AsyncClient, method: str, url: str, **options: Any
+) -> httpx2.Response:
+    """Returns a 2xx or 4xx response other than 429. Only a GET is repeated."""
+    try:
+        if method == "GET":
+            response = await get_with_retry(client, url, **options)
+        else:
+            response = await client.request(method, url, **options)
+    except httpx2.TimeoutException as error:
+        raise ApiError(ErrorCode.UPSTREAM_TIMEOUT) from error
+    except httpx2.HTTPError as error:
+        logger.warning("upstream_unreachable", url=url, error_type=type(error).__name__)
+        raise ApiError(ErrorCode.UPSTREAM_UNAVAILABLE) from error
+
+    if response.status_code == 429:
+        raise ApiError(
+            ErrorCode.RATE_LIMITED,
+            "The service is getting too many requests. Try again shortly.",
+            parse_retry_after(response),
+        )
+    if not (response.is_success or response.is_client_error) or response.status_code == 408:
+        raise report_upstream_fault(response, "unexpected status")
+    return response
+
+
+def parse_retry_after(response: httpx2.Response) -> int:
+    value = response.headers.get("x-rate-limit-reset") or response.headers.get("retry-after", "")
+    return max(1, int(value)) if value.isdecimal() else DEFAULT_RETRY_AFTER_SECONDS
+
+
+def report_upstream_fault(response: httpx2.Response, reason: str) -> ApiError:
+    """Logs a failure that the user cannot correct, and returns the error to raise."""
+    url = str(response.request.url.copy_with(query=None))
+    logger.warning("upstream_fault", url=url, status=response.status_code, reason=reason)
+    return ApiError(ErrorCode.UPSTREAM_UNAVAILABLE)
+
+
+def parse_body(response: httpx2.Response, adapter: TypeAdapter[Body]) -> Body:
+    try:
+        return adapter.validate_json(response.content)
+    except ValidationError:
+        # Not chained: the ValidationError quotes the body, which can hold a token.
+        raise report_upstream_fault(response, "unreadable body") from None
+
+
+def parse_optional_body(response: httpx2.Response, adapter: TypeAdapter[Body]) -> Body | None:
+    try:
+        return adapter.validate_json(response.content)
+    except ValidationError:
+        return None

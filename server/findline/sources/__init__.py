@@ -1,0 +1,1 @@
+"""A user's connections to listing services, and the routes that use them."""
