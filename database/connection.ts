@@ -1,0 +1,50 @@
+import { Mutex } from 'async-mutex';
+import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+
+import type { SqlDriver, SqlValue } from '../types/sql';
+import { migrateDatabase } from './migrate';
+import { runInTransaction } from './transaction';
+
+/** Drizzle's own transactions would let concurrent queries join them. Use runTransaction. */
+export type Database = Omit<SqliteRemoteDatabase, 'transaction' | 'batch'>;
+
+export interface DatabaseConnection {
+  database: Database;
+  /** Inside callback, use only its arguments: `database` waits for the transaction to end. */
+  runTransaction<T>(callback: (transaction: Database, driver: SqlDriver) => Promise<T>): Promise<T>;
+  /** Holds the connection for statements that cannot run in a transaction, such as VACUUM and ATTACH. */
+  runExclusive<T>(callback: (driver: SqlDriver) => Promise<T>): Promise<T>;
+  closeDatabase(): Promise<void>;
+}
+
+function createDatabase(execute: SqlDriver['execute']): Database {
+  return drizzle(
+    async (sql, parameters: SqlValue[], method) => {
+      const rows = await execute(sql, parameters);
+      // For method "get", drizzle expects the first row, or undefined, in place of the array of rows.
+      return { rows: method === 'get' ? (rows[0] as SqlValue[]) : rows };
+    },
+    { casing: 'snake_case' },
+  );
+}
+
+/** Migrates the database behind driver. On failure it closes driver, and the file is unchanged. */
+export async function connectDatabase(driver: SqlDriver): Promise<DatabaseConnection> {
+  try {
+    await migrateDatabase(driver);
+    await driver.executeScript('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON;');
+  } catch (error) {
+    await driver.close();
+    throw error;
+  }
+
+  const mutex = new Mutex();
+  const transaction = createDatabase((sql, parameters) => driver.execute(sql, parameters));
+  return {
+    database: createDatabase((sql, parameters) => mutex.runExclusive(() => driver.execute(sql, parameters))),
+    runTransaction: (callback) =>
+      mutex.runExclusive(() => runInTransaction(driver, () => callback(transaction, driver))),
+    runExclusive: (callback) => mutex.runExclusive(() => callback(driver)),
+    closeDatabase: () => mutex.runExclusive(() => driver.close()),
+  };
+}

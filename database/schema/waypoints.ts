@@ -1,0 +1,76 @@
+import { type AnySQLiteColumn, index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import { SOURCE_IDS } from '../../types/source';
+import {
+  CACHE_SIZES,
+  CACHE_STATUSES,
+  PINS,
+  TYPE_IMAGES,
+  WAYPOINT_KINDS,
+  WAYPOINT_TYPES,
+} from '../../types/waypoint';
+
+/** Holds what lists, filters and the map read. Long text is in other tables, so that scans stay fast. */
+export const waypoints = sqliteTable(
+  'waypoints',
+  {
+    id: text().primaryKey(),
+    kind: text({ enum: WAYPOINT_KINDS }).notNull(),
+    code: text().notNull(),
+    sourceId: text({ enum: SOURCE_IDS }),
+    parentId: text().references((): AnySQLiteColumn => waypoints.id, { onDelete: 'cascade' }),
+    /** The imported reference to the parent, which attaches the child when the parent arrives. */
+    parentCode: text(),
+    name: text().notNull(),
+    lat: real(),
+    lon: real(),
+    correctedLat: real(),
+    correctedLon: real(),
+    type: text({ enum: WAYPOINT_TYPES }).notNull(),
+    typeImage: text({ enum: TYPE_IMAGES }).notNull(),
+    size: text({ enum: CACHE_SIZES }),
+    difficulty: real(),
+    terrain: real(),
+    status: text({ enum: CACHE_STATUSES }).notNull().default('active'),
+    owner: text(),
+    /** YYYY-MM-DD. */
+    hiddenDate: text(),
+    favouritePoints: integer(),
+    /** Attribute ids, each between spaces, with "-" before a negated one: " 1 -7 A12 ". */
+    attributeKeys: text().notNull().default(''),
+    /** The listing's latest logs as RECENT_LOG_CHARACTERS, newest first. */
+    recentLogs: text().notNull().default(''),
+    found: integer({ mode: 'boolean' }).notNull().default(false),
+    /** True when only the user's Found log set the found flag, so that deleting the log clears it. */
+    isFoundByLog: integer({ mode: 'boolean' }).notNull().default(false),
+    didNotFind: integer({ mode: 'boolean' }).notNull().default(false),
+
+    pin: text({ enum: PINS }).notNull().default('default'),
+    customName: text(),
+    /** True when the user entered the corrected coordinates. Imports then leave them unchanged. */
+    isCorrectedByUser: integer({ mode: 'boolean' }).notNull().default(false),
+    isUserCreated: integer({ mode: 'boolean' }).notNull().default(false),
+
+    // Every write that changes their inputs sets these from computeDerivedColumns.
+    displayLat: real(),
+    displayLon: real(),
+    unitX: real(),
+    unitY: real(),
+    unitZ: real(),
+    sortName: text().notNull(),
+    searchText: text().notNull(),
+
+    /** When the origin produced the stored listing. */
+    listedAt: integer({ mode: 'timestamp_ms' }),
+    updatedAt: integer({ mode: 'timestamp_ms' }).notNull(),
+  },
+  (table) => [
+    index('waypoints_code').on(table.code),
+    index('waypoints_parent').on(table.parentId),
+    index('waypoints_position').on(table.displayLat, table.displayLon),
+    index('waypoints_name').on(table.sortName, table.id),
+  ],
+);
+
+export type Waypoint = typeof waypoints.$inferSelect;
+export type NewWaypoint = typeof waypoints.$inferInsert;

@@ -1,0 +1,5 @@
+import type { IncomingFiles } from '../../platform/incomingFiles';
+
+export function createFakeIncomingFiles(): IncomingFiles {
+  return {};
+}

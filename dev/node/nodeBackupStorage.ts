@@ -1,0 +1,5 @@
+import type { BackupStorage } from '../../platform/backupStorage';
+
+export function createNodeBackupStorage(storageDirectory: string): BackupStorage {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { BackupStorage } from '../../platform/backupStorage';
+
+export function createFakeBackupStorage(): BackupStorage {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { TcpServer } from '../../platform/tcpServer';
+
+export function createFakeTcpServer(): TcpServer {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { MapAdapter } from '../../../platform/map';
+
+export function createFakeMapAdapter(): MapAdapter {
+  return {};
+}

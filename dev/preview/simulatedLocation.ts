@@ -1,0 +1,5 @@
+import type { LocationProvider } from '../../platform/location';
+
+export function createSimulatedLocation(): LocationProvider {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { BackupStorage } from '../backupStorage';
+
+export function createNativeBackupStorage(): BackupStorage {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { IncomingFiles } from '../incomingFiles';
+
+export function createNativeIncomingFiles(): IncomingFiles {
+  return {};
+}

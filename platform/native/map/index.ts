@@ -1,0 +1,5 @@
+import type { MapAdapter } from '../../map';
+
+export function createMapboxAdapter(accessToken: string | null): MapAdapter {
+  return {};
+}

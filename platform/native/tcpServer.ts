@@ -1,0 +1,5 @@
+import type { TcpServer } from '../tcpServer';
+
+export function createNativeTcpServer(): TcpServer {
+  return {};
+}

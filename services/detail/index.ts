@@ -1,0 +1,7 @@
+import type { ServiceContext } from '../ServiceContext';
+
+export interface DetailServices {}
+
+export function createDetailServices(context: ServiceContext): DetailServices {
+  return {};
+}

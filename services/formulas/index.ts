@@ -1,0 +1,7 @@
+import type { ServiceContext } from '../ServiceContext';
+
+export interface FormulaServices {}
+
+export function createFormulaServices(context: ServiceContext): FormulaServices {
+  return {};
+}

@@ -1,0 +1,7 @@
+import type { ServiceContext } from '../ServiceContext';
+
+export interface ImportServices {}
+
+export function createImportServices(context: ServiceContext): ImportServices {
+  return {};
+}

@@ -1,0 +1,7 @@
+import type { ServiceContext } from '../ServiceContext';
+
+export interface JobServices {}
+
+export function createJobServices(context: ServiceContext): JobServices {
+  return {};
+}

@@ -1,0 +1,7 @@
+import type { ServiceContext } from '../ServiceContext';
+
+export interface ListServices {}
+
+export function createListServices(context: ServiceContext): ListServices {
+  return {};
+}

@@ -1,0 +1,7 @@
+import type { ServiceContext } from '../ServiceContext';
+
+export interface OverlayServices {}
+
+export function createOverlayServices(context: ServiceContext): OverlayServices {
+  return {};
+}

@@ -1,0 +1,7 @@
+import type { ServiceContext } from '../ServiceContext';
+
+export interface SourceServices {}
+
+export function createSourceServices(context: ServiceContext): SourceServices {
+  return {};
+}

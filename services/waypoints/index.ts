@@ -1,0 +1,7 @@
+import type { ServiceContext } from '../ServiceContext';
+
+export interface WaypointServices {}
+
+export function createWaypointServices(context: ServiceContext): WaypointServices {
+  return {};
+}

@@ -1,0 +1,59 @@
+import type { Coordinates } from './geo';
+import type { LogType } from './log';
+import type {
+  CacheAttribute,
+  CacheSize,
+  CacheStatus,
+  TypeImage,
+  WaypointKind,
+  WaypointType,
+} from './waypoint';
+
+export interface ImportedLog {
+  remoteId: string | null;
+  type: LogType;
+  rawType: string;
+  /** The calendar day, as YYYY-MM-DD. */
+  date: string | null;
+  author: string;
+  text: string;
+}
+
+export interface FormattedText {
+  text: string;
+  isHtml: boolean;
+}
+
+/** A record from a GPX file or a live source. null means that the field is absent. */
+export interface ImportedWaypoint {
+  kind: WaypointKind;
+  code: string;
+  /** For a child, the reference to its parent as the origin wrote it. */
+  parentCode: string | null;
+  name: string | null;
+  coordinates: Coordinates | null;
+  correctedCoordinates: Coordinates | null;
+  type: WaypointType;
+  typeImage: TypeImage;
+  rawType: string | null;
+  size: CacheSize | null;
+  difficulty: number | null;
+  terrain: number | null;
+  status: CacheStatus | null;
+  owner: string | null;
+  /** YYYY-MM-DD. */
+  hiddenDate: string | null;
+  favouritePoints: number | null;
+  url: string | null;
+  attribution: string | null;
+  timeZone: string | null;
+  requiresPassword: boolean | null;
+  shortDescription: FormattedText | null;
+  description: FormattedText | null;
+  hint: string | null;
+  note: string | null;
+  attributes: CacheAttribute[] | null;
+  found: boolean;
+  didNotFind: boolean;
+  logs: ImportedLog[];
+}

@@ -1,0 +1,34 @@
+import type { BoundingBox, Coordinates } from './geo';
+
+/** What the map shows when another screen opens it. */
+export type MapFocus = { bounds: BoundingBox } | { waypointId: string } | { isFilterResult: true };
+
+export type RouteParameters = {
+  Map: { focus?: MapFocus } | undefined;
+  Compass: undefined;
+  Waypoints: { listId?: string } | undefined;
+  Lists: undefined;
+  WaypointDetail: { waypointId: string };
+  /** Edits waypointId. Without it, creates a waypoint: a child when parentId is given. */
+  WaypointEdit: { waypointId?: string; parentId?: string; coordinates?: Coordinates };
+  ScanResult: { waypointId: string };
+  /** Edits the formula of waypointId, or creates a child of parentId. */
+  Formula: { parentId: string; waypointId?: string };
+  /** Projects from waypointId, or from the current position. */
+  Projection: { waypointId?: string } | undefined;
+  ListVariables: { listId: string };
+  LogVisit: { waypointId: string; logId?: string };
+  Logs: undefined;
+  LogTemplates: undefined;
+  Files: undefined;
+  Info: undefined;
+  JobReport: { jobId: string };
+  Accounts: undefined;
+  SignIn: undefined;
+  Settings: undefined;
+  MapProviders: undefined;
+  OfflineMaps: undefined;
+  Backup: undefined;
+  Developer: undefined;
+  About: undefined;
+};
