@@ -1,7 +1,12 @@
 import type { ServiceContext } from '../ServiceContext';
+import { createLocationService, type LocationService } from './locationService';
+import { createTargetService, type TargetService } from './targetService';
 
-export interface MapServices {}
+export interface MapServices {
+  location: LocationService;
+  target: TargetService;
+}
 
 export function createMapServices(context: ServiceContext): MapServices {
-  return {};
+  return { location: createLocationService(context), target: createTargetService(context) };
 }
