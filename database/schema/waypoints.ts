@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { type AnySQLiteColumn, index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { SOURCE_IDS } from '../../types/source';
@@ -66,7 +67,10 @@ export const waypoints = sqliteTable(
   },
   (table) => [
     index('waypoints_code').on(table.code),
-    index('waypoints_parent').on(table.parentId),
+    // Partial, so that the planner cannot choose it for "parent_id is null", which most rows satisfy.
+    index('waypoints_parent')
+      .on(table.parentId)
+      .where(sql`parent_id is not null`),
     index('waypoints_position').on(table.displayLat, table.displayLon),
     index('waypoints_name').on(table.sortName, table.id),
   ],

@@ -3,6 +3,8 @@ import type { Coordinates } from '../../types/geo';
 import { getUnitVector } from '../../utils/geodesy';
 import { normalizeForSearch } from '../../utils/text';
 
+const SORT_NUMBER_WIDTH = 6;
+
 export type DerivedColumnInputs = Pick<
   Waypoint,
   'code' | 'name' | 'customName' | 'owner' | 'lat' | 'lon' | 'correctedLat' | 'correctedLon'
@@ -24,6 +26,11 @@ export function getDisplayCoordinates({
   return displayLat === null || displayLon === null ? null : { lat: displayLat, lon: displayLon };
 }
 
+/** Pads numbers with zeros, so that "Trail #2" sorts before "Trail #10". */
+function getSortName(name: string): string {
+  return normalizeForSearch(name).replace(/\d+/g, (digits) => digits.padStart(SORT_NUMBER_WIDTH, '0'));
+}
+
 /** SQLite on the phone has no trigonometry and folds only ASCII case, so these columns are computed here. */
 export function computeDerivedColumns(waypoint: DerivedColumnInputs): DerivedColumns {
   const displayLat = waypoint.correctedLat ?? waypoint.lat;
@@ -36,7 +43,7 @@ export function computeDerivedColumns(waypoint: DerivedColumnInputs): DerivedCol
     unitX: unitVector?.x ?? null,
     unitY: unitVector?.y ?? null,
     unitZ: unitVector?.z ?? null,
-    sortName: normalizeForSearch(getDisplayName(waypoint)),
+    sortName: getSortName(getDisplayName(waypoint)),
     searchText: normalizeForSearch(
       [waypoint.code, waypoint.name, waypoint.customName, waypoint.owner].join('\n'),
     ),

@@ -1,8 +1,93 @@
-import { type SQL, sql } from 'drizzle-orm';
+import { between, type Column, eq, inArray, isNotNull, isNull, not, type SQL, sql } from 'drizzle-orm';
 
+import { MAX_SEARCH_WORD_COUNT } from '../../config/waypointLimits';
+import { waypoints } from '../../database/schema/waypoints';
 import type { WaypointFilter } from '../../types/filter';
+import { RECENT_LOG_CHARACTERS } from '../../types/log';
+import { normalizeForSearch } from '../../utils/text';
 import type { ServiceContext } from '../ServiceContext';
+import { hasMembership, matchAll, matchAny } from './conditions';
 
+function matchValues(column: Column, values: string[]): SQL | undefined {
+  return values.length > 0 ? inArray(column, values) : undefined;
+}
+
+function matchRange(column: Column, range: [number, number] | null): SQL | undefined {
+  return range ? between(column, ...range) : undefined;
+}
+
+function matchFlag(condition: SQL, expected: boolean | null): SQL | undefined {
+  if (expected === null) return undefined;
+  return expected ? condition : sql`not (${condition})`;
+}
+
+/** Unlike LIKE, instr gives "%" and "_" no special meaning. */
+function containsText(column: Column, text: string): SQL {
+  return sql`(instr(${column}, ${text}) > 0)`;
+}
+
+function matchSearch(search: string): SQL[] {
+  const words = normalizeForSearch(search).match(/\S+/g) ?? [];
+  return words.slice(0, MAX_SEARCH_WORD_COUNT).map((word) => containsText(waypoints.searchText, word));
+}
+
+function hasAttribute(key: string): SQL {
+  return containsText(waypoints.attributeKeys, ` ${key} `);
+}
+
+function hasRecentDidNotFind(): SQL {
+  const { note, didNotFind } = RECENT_LOG_CHARACTERS;
+  return sql`substr(ltrim(${waypoints.recentLogs}, ${note}), 1, 1) = ${didNotFind}`;
+}
+
+function matchLists(listIds: string[]): SQL | undefined {
+  if (listIds.length === 0) return undefined;
+  const storedListIds = listIds.filter((listId) => listId !== 'found');
+  return matchAny(
+    listIds.includes('found') ? eq(waypoints.found, true) : undefined,
+    storedListIds.length > 0 ? hasMembership(waypoints.id, storedListIds) : undefined,
+  );
+}
+
+/** Excludes the members of the Ignored list and their children. */
+export function isNotIgnored(): SQL {
+  return matchAll(
+    not(hasMembership(waypoints.id, ['ignored'])),
+    matchAny(isNull(waypoints.parentId), not(hasMembership(waypoints.parentId, ['ignored']))),
+  );
+}
+
+/** A child is shown with its parent, unless the filter asks for its type image or one of its lists. */
+function matchVisibility({ typeImages, listIds }: WaypointFilter): SQL {
+  const includesChildren = typeImages.length > 0 || listIds.length > 0;
+  return matchAll(
+    includesChildren ? undefined : isNull(waypoints.parentId),
+    listIds.includes('ignored') ? undefined : isNotIgnored(),
+  );
+}
+
+/**
+ * Returns a condition on the waypoints table. A list that no longer exists has no members.
+ * An area filter reads the database, so call this outside a transaction.
+ */
 export async function buildFilterCondition(context: ServiceContext, filter: WaypointFilter): Promise<SQL> {
-  return sql`parent_id is null`;
+  // SQLite tests the terms in this order, so the cheap ones come first.
+  return matchAll(
+    matchValues(waypoints.type, filter.types),
+    matchValues(waypoints.typeImage, filter.typeImages),
+    matchValues(waypoints.pin, filter.pins),
+    matchValues(waypoints.size, filter.sizes),
+    matchValues(waypoints.status, filter.statuses),
+    matchValues(waypoints.sourceId, filter.sourceIds),
+    matchRange(waypoints.difficulty, filter.difficulty),
+    matchRange(waypoints.terrain, filter.terrain),
+    matchFlag(eq(waypoints.found, true), filter.found),
+    matchFlag(isNotNull(waypoints.correctedLat), filter.solved),
+    matchFlag(hasRecentDidNotFind(), filter.hasRecentDidNotFinds),
+    ...matchSearch(filter.search),
+    ...filter.attributeKeys.map(hasAttribute),
+    ...filter.excludedAttributeKeys.map((key) => not(hasAttribute(key))),
+    matchLists(filter.listIds),
+    matchVisibility(filter),
+  );
 }

@@ -1,7 +1,50 @@
+import type { Waypoint } from '../../database/schema/waypoints';
+import type { WaypointFilter, WaypointSelection } from '../../types/filter';
+import type { BoundingBox, Coordinates } from '../../types/geo';
+import type { Pin } from '../../types/waypoint';
 import type { ServiceContext } from '../ServiceContext';
+import { deleteWaypoints, type DeletionPreview, previewDeletion } from './deletion';
+import { createFilterService, type FilterService } from './filterService';
+import { type PinAssignment, restorePins, setPins } from './pins';
+import { countWaypoints, getSelectedIds } from './selection';
+import { findNearestWaypoint, getWaypointPage, type PageRequest, type WaypointPage } from './waypointPage';
 
-export interface WaypointServices {}
+export interface WaypointService {
+  getPage(request: PageRequest): Promise<WaypointPage>;
+  count(filter: WaypointFilter, bounds?: BoundingBox | null): Promise<number>;
+  findNearest(
+    filter: WaypointFilter,
+    origin: Coordinates,
+    excludedIds?: readonly string[],
+  ): Promise<Waypoint | null>;
+  getSelectedIds(selection: WaypointSelection): Promise<string[]>;
+  setPin(waypointId: string, pin: Pin): Promise<void>;
+  setPins(selection: WaypointSelection, pin: Pin): Promise<PinAssignment[]>;
+  restorePins(assignments: PinAssignment[]): Promise<void>;
+  previewDeletion(selection: WaypointSelection): Promise<DeletionPreview>;
+  delete(selection: WaypointSelection): Promise<void>;
+}
+
+export interface WaypointServices {
+  waypoints: WaypointService;
+  filters: FilterService;
+}
 
 export function createWaypointServices(context: ServiceContext): WaypointServices {
-  return {};
+  return {
+    waypoints: {
+      getPage: (request) => getWaypointPage(context, request),
+      count: (filter, bounds) => countWaypoints(context, filter, bounds),
+      findNearest: (filter, origin, excludedIds) => findNearestWaypoint(context, filter, origin, excludedIds),
+      getSelectedIds: (selection) => getSelectedIds(context, selection),
+      async setPin(waypointId, pin) {
+        await setPins(context, { waypointIds: [waypointId] }, pin);
+      },
+      setPins: (selection, pin) => setPins(context, selection, pin),
+      restorePins: (assignments) => restorePins(context, assignments),
+      previewDeletion: (selection) => previewDeletion(context, selection),
+      delete: (selection) => deleteWaypoints(context, selection),
+    },
+    filters: createFilterService(context),
+  };
 }

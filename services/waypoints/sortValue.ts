@@ -1,0 +1,51 @@
+import { type SQL, sql } from 'drizzle-orm';
+
+import { waypoints } from '../../database/schema/waypoints';
+import type { WaypointSort } from '../../types/filter';
+import type { Coordinates } from '../../types/geo';
+import { getUnitVector } from '../../utils/geodesy';
+
+/** Greater in magnitude than every real sort value. */
+const MISSING_SORT_VALUE = 1e12;
+
+/**
+ * The squared chord between unit vectors grows with the great-circle distance and needs no trigonometry.
+ * Unlike the dot product, it keeps its precision for points that are centimetres apart.
+ */
+export function buildSquaredChord(origin: Coordinates): SQL<number | null> {
+  const { x, y, z } = getUnitVector(origin);
+  const { unitX, unitY, unitZ } = waypoints;
+  return sql`((${unitX} - ${x}) * (${unitX} - ${x})
+    + (${unitY} - ${y}) * (${unitY} - ${y})
+    + (${unitZ} - ${z}) * (${unitZ} - ${z}))`;
+}
+
+function buildNullableSortValue(sort: WaypointSort, origin: Coordinates | null): SQL {
+  switch (sort) {
+    case 'distance':
+      return origin ? buildSquaredChord(origin) : sql`null`;
+    case 'name':
+      return sql`null`;
+    case 'difficulty':
+      return sql`${waypoints.difficulty}`;
+    case 'terrain':
+      return sql`${waypoints.terrain}`;
+    case 'favouritePoints':
+      return sql`-${waypoints.favouritePoints}`;
+    case 'hiddenDate':
+      return sql`-julianday(${waypoints.hiddenDate})`;
+  }
+}
+
+/**
+ * The first sort key, ascending in the default direction. It is never null, so that it can be compared
+ * with a cursor, and a waypoint without a value comes last in both directions.
+ */
+export function buildSortValue(
+  sort: WaypointSort,
+  origin: Coordinates | null,
+  isReversed: boolean,
+): SQL<number> {
+  const missingValue = isReversed ? -MISSING_SORT_VALUE : MISSING_SORT_VALUE;
+  return sql`coalesce(${buildNullableSortValue(sort, origin)}, ${missingValue})`;
+}
