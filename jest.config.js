@@ -17,6 +17,7 @@ const TRANSPILED_PACKAGES = [
   'reanimated-color-picker',
   'react-error-boundary',
   'entities',
+  'cheap-ruler',
   'flatbush',
   'flatqueue',
   'jsep',

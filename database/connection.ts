@@ -24,6 +24,7 @@ function createDatabase(execute: SqlDriver['execute']): Database {
       // For method "get", drizzle expects the first row, or undefined, in place of the array of rows.
       return { rows: method === 'get' ? (rows[0] as SqlValue[]) : rows };
     },
+    undefined,
     { casing: 'snake_case' },
   );
 }
@@ -32,7 +33,10 @@ function createDatabase(execute: SqlDriver['execute']): Database {
 export async function connectDatabase(driver: SqlDriver): Promise<DatabaseConnection> {
   try {
     await migrateDatabase(driver);
-    await driver.executeScript('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON;');
+    // Android gives SQLite no directory for temporary files.
+    await driver.executeScript(
+      'PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA temp_store = MEMORY;',
+    );
   } catch (error) {
     await driver.close();
     throw error;

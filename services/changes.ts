@@ -5,6 +5,7 @@ export const CHANGE_TOPICS = [
   'lists',
   'savedFilters',
   'variables',
+  'notes',
   'logs',
   'logTemplates',
   'target',

@@ -57,6 +57,7 @@ export async function startServices(platform: ServiceAdapters): Promise<Services
   };
 
   const sourceServices = createSourceServices(context);
+  const logServices = createLogServices(context, sourceServices);
   const services: Services = {
     ...sourceServices,
     ...createSettingsServices(context),
@@ -69,9 +70,9 @@ export async function startServices(platform: ServiceAdapters): Promise<Services
     ...createFileServices(context),
     ...createOverlayServices(context),
     ...createMapServices(context),
-    ...createLogServices(context, sourceServices),
+    ...logServices,
     ...createExportServices(context),
-    ...createBackupServices(context),
+    ...createBackupServices(context, logServices),
     ...createRemoteApiServices(context),
     context,
     async stop() {

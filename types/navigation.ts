@@ -32,3 +32,7 @@ export type RouteParameters = {
   Developer: undefined;
   About: undefined;
 };
+
+export interface ScreenProps<Name extends keyof RouteParameters> {
+  route: { params: RouteParameters[Name] };
+}

@@ -5,19 +5,22 @@ import path from 'node:path';
 import { createNodeAdapters } from '../../dev/node/createNodeAdapters';
 import { startServices } from '../../services/startServices';
 
-const directories = [];
+const cleanups = [];
 const runningServices = new Set();
 
 afterEach(async () => {
-  for (const services of runningServices) await services.stop();
-  runningServices.clear();
-  for (const directory of directories.splice(0)) fs.rmSync(directory, { recursive: true, force: true });
+  for (const cleanup of cleanups.splice(0).reverse()) await cleanup();
 });
+
+/** Runs callback after the test, before the callbacks that were added earlier. */
+export function addCleanup(callback) {
+  cleanups.push(callback);
+}
 
 /** The directory is deleted after the test. */
 export function createTemporaryDirectory() {
   const directory = fs.mkdtempSync(path.join(os.tmpdir(), 'findline-'));
-  directories.push(directory);
+  addCleanup(() => fs.rmSync(directory, { recursive: true, force: true }));
   return directory;
 }
 
@@ -39,12 +42,12 @@ export function createTestAdapters(overrides = {}) {
 export async function createTestServices(platform = createTestAdapters()) {
   const services = { ...(await startServices(platform)), platform };
   runningServices.add(services);
+  addCleanup(() => stopServices(services));
   return services;
 }
 
 export async function stopServices(services) {
-  runningServices.delete(services);
-  await services.stop();
+  if (runningServices.delete(services)) await services.stop();
 }
 
 /** Stops services and starts new ones on the same storage, as a restart of the app does. */

@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { createThemedStyles } from '../../style/theme';
+
+export function Divider(): ReactElement {
+  return <View style={useStyles().divider} />;
+}
+
+const useStyles = createThemedStyles(({ colours }) => ({
+  divider: { height: 1, backgroundColor: colours.border },
+}));

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+
+import { useTheme } from '../../style/theme';
+import { Icon, type IconName } from './Icon';
+import { Row } from './Row';
+import { Sheet } from './Sheet';
+
+export interface MenuItem {
+  title: string;
+  icon: IconName;
+  subtitle?: string;
+  onPress: () => void;
+  isDestructive?: boolean;
+  isDisabled?: boolean;
+}
+
+/** false and null entries are skipped, so that a list can hold conditions. */
+export type MenuItems = readonly (MenuItem | false | null | undefined)[];
+
+interface MenuSheetProps {
+  isOpen: boolean;
+  onClose: () => void;
+  title: string;
+  items: MenuItems;
+}
+
+export function MenuSheet({ items, ...sheetProps }: MenuSheetProps): ReactElement {
+  const { colours } = useTheme();
+  return (
+    <Sheet {...sheetProps}>
+      {items.map(
+        (item) =>
+          item && (
+            <Row
+              key={item.title}
+              title={item.title}
+              subtitle={item.subtitle}
+              titleColour={item.isDestructive ? 'dangerText' : 'text'}
+              leading={
+                <Icon name={item.icon} colour={item.isDestructive ? colours.danger : colours.primary} />
+              }
+              isDisabled={item.isDisabled}
+              onPress={() => {
+                sheetProps.onClose();
+                item.onPress();
+              }}
+            />
+          ),
+      )}
+    </Sheet>
+  );
+}
