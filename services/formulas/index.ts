@@ -1,7 +1,12 @@
 import type { ServiceContext } from '../ServiceContext';
+import { followListChanges } from './followListChanges';
+import { createFormulaService, type FormulaService } from './formulaService';
 
-export interface FormulaServices {}
+export interface FormulaServices {
+  formulas: FormulaService;
+}
 
 export function createFormulaServices(context: ServiceContext): FormulaServices {
-  return {};
+  context.onStart(async () => followListChanges(context));
+  return { formulas: createFormulaService(context) };
 }

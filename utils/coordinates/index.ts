@@ -2,9 +2,11 @@ export {
   type CoordinatesProblem,
   findCoordinates,
   getCoordinatesKey,
+  isWest,
   parseCoordinates,
   readCoordinates,
   scanCoordinates,
+  validateCoordinates,
 } from './findCoordinates';
 export {
   COORDINATE_FORMATS,

@@ -21,7 +21,7 @@ const WORD_START = '(?<![A-Z])(?!(?<=[a-zà-ÿ])[a-z])';
 const NUMBER_START = String.raw`(?<!\d[.,]?)`;
 const NUMBER_END = String.raw`(?!\d|[.,]\d{1,3}(?!\d))`;
 /** Fewer than three decimals before a letter or a bracket are the start of a formula. */
-const NOT_FORMULA = String.raw`(?:(?<=\d{3}|[°'"])|(?![([?*_A-DF-MP-RT-VX-Za-z]|[EWO]{2}))`;
+const NOT_FORMULA = String.raw`(?:(?<=\d{3}|[°'"])|(?![([?*_A-Za-z]))`;
 const DEGREES = String.raw`\d{1,3}(?:\s?[°*o^:]\s?|\s)`;
 
 function addSexagesimal(degrees: number, minutes: number, seconds: number): number | null {
@@ -57,7 +57,7 @@ function createHemispherePatterns(
 
 function createSignedPattern(number: string, separator: string): CoordinatePattern {
   // A lone hemisphere beside the pair would contradict its sign.
-  const start = String.raw`(?<![\w.-]|\d,|\b[Ss]\s)`;
+  const start = String.raw`(?<![\w.-]|\d,|(?:^|\s)[Ss]\s)`;
   const end = String.raw`(?!\d|\.\d|°?\s?[Ww]\b)`;
   return {
     source: `${start}([-+]?${number})°?${separator}([-+]?${number})${end}°?`,
