@@ -1,5 +1,6 @@
-import { eq, inArray, isNotNull, ne, not } from 'drizzle-orm';
+import { eq, inArray, isNotNull, ne, not, type SQL, sql } from 'drizzle-orm';
 
+import { cacheVariables, waypointFormulas } from '../../database/schema/formulas';
 import { waypointDetails } from '../../database/schema/listings';
 import { logs } from '../../database/schema/logs';
 import { waypoints } from '../../database/schema/waypoints';
@@ -9,53 +10,72 @@ import { isInIdSet, matchAll, matchAny } from './conditions';
 import { getDisplayName } from './derivedColumns';
 import { buildSelectionCondition, getSelectedIds } from './selection';
 
-/** What a deletion would remove. The counts of logs, notes and coordinates include the children's. */
+/** The user's data that an import cannot bring back, in the order that the confirmation names it. */
+export const LOSS_KINDS = [
+  'unsentLogs',
+  'notes',
+  'solved',
+  'ownChildren',
+  'formulas',
+  'variables',
+  'found',
+] as const;
+export type LossKind = (typeof LOSS_KINDS)[number];
+
 export interface DeletionPreview {
   /** Deleting these ids leaves out waypoints that start to match the filter after the preview. */
   waypointIds: string[];
   /** Set when waypointIds has one element. */
   name: string | null;
-  childCount: number;
-  ownChildCount: number;
-  unsentLogCount: number;
-  noteCount: number;
-  solvedCount: number;
-  foundCount: number;
+  /** Includes what belongs to the children. `variables` counts caches that have any. */
+  lossCounts: Record<LossKind, number>;
 }
 
+function sumRows(value: SQL): SQL<number> {
+  return sql`total(${value})`;
+}
+
+/** Returns null when the selection is empty. */
 export async function previewDeletion(
   context: ServiceContext,
   selection: WaypointSelection,
-): Promise<DeletionPreview> {
+): Promise<DeletionPreview | null> {
   const { database } = context;
   const waypointIds = await getSelectedIds(context, selection);
   const isSelected = isInIdSet(waypoints.id, waypointIds);
-  const hasSelectedParent = isInIdSet(waypoints.parentId, waypointIds);
-  const isChild = matchAll(hasSelectedParent, not(isSelected));
-  const isDeleted = matchAny(isSelected, hasSelectedParent);
-  const deletedIds = database.select({ id: waypoints.id }).from(waypoints).where(isDeleted);
+  const unsentLogCount = database.$count(
+    logs,
+    matchAll(eq(logs.waypointId, waypoints.id), ne(logs.status, 'sent')),
+  );
+  // The literal lets SQLite use the partial index of notes, which keeps descriptions unread.
+  const idsWithNote = database
+    .select({ id: waypointDetails.waypointId })
+    .from(waypointDetails)
+    .where(sql`${waypointDetails.note} <> ''`);
+  const idsWithFormula = database.select({ id: waypointFormulas.waypointId }).from(waypointFormulas);
+  const idsWithVariable = database.select({ id: cacheVariables.waypointId }).from(cacheVariables);
+
+  const lossCounts = await database
+    .select({
+      unsentLogs: sumRows(unsentLogCount),
+      notes: sumRows(inArray(waypoints.id, idsWithNote)),
+      solved: sumRows(isNotNull(waypoints.correctedLat)),
+      ownChildren: sumRows(matchAll(eq(waypoints.isUserCreated, true), not(isSelected))),
+      formulas: sumRows(inArray(waypoints.id, idsWithFormula)),
+      variables: sumRows(inArray(waypoints.id, idsWithVariable)),
+      found: sumRows(eq(waypoints.found, true)),
+    })
+    .from(waypoints)
+    .where(matchAny(isSelected, isInIdSet(waypoints.parentId, waypointIds)))
+    .get();
+  if (!lossCounts || waypointIds.length === 0) return null;
+
   const onlyWaypoint =
     waypointIds.length === 1 ? await database.select().from(waypoints).where(isSelected).get() : undefined;
-
-  return {
-    waypointIds,
-    name: onlyWaypoint ? getDisplayName(onlyWaypoint) : null,
-    childCount: await database.$count(waypoints, isChild),
-    ownChildCount: await database.$count(waypoints, matchAll(isChild, eq(waypoints.isUserCreated, true))),
-    unsentLogCount: await database.$count(
-      logs,
-      matchAll(ne(logs.status, 'sent'), inArray(logs.waypointId, deletedIds)),
-    ),
-    noteCount: await database.$count(
-      waypointDetails,
-      matchAll(ne(waypointDetails.note, ''), inArray(waypointDetails.waypointId, deletedIds)),
-    ),
-    solvedCount: await database.$count(waypoints, matchAll(isNotNull(waypoints.correctedLat), isDeleted)),
-    foundCount: await database.$count(waypoints, matchAll(eq(waypoints.found, true), isDeleted)),
-  };
+  return { waypointIds, name: onlyWaypoint ? getDisplayName(onlyWaypoint) : null, lossCounts };
 }
 
-/** Foreign keys cascade to children, details, logs, variables, memberships and the target. */
+/** Foreign keys cascade to children, details, logs, formulas, variables, memberships and the target. */
 export async function deleteWaypoints(context: ServiceContext, selection: WaypointSelection): Promise<void> {
   await context.database.delete(waypoints).where(await buildSelectionCondition(context, selection));
   context.changes.publish('waypoints', 'lists', 'logs', 'variables', 'target');

@@ -37,6 +37,7 @@ test.each([
   [{ hasRecentDidNotFinds: true }, { recentLogs: 'NDFFF' }, { recentLogs: 'FDDDD' }],
   [{ hasRecentDidNotFinds: false }, { recentLogs: '' }, { recentLogs: 'D' }],
   [{ attributeKeys: ['1', '24'] }, { attributeKeys: ' 24 1 ' }, { attributeKeys: ' -1 11 24 ' }],
+  [{ attributeKeys: ['24'] }, { attributeKeys: ' A18 ' }, { attributeKeys: ' A24 ' }],
   [{ excludedAttributeKeys: ['5'] }, { attributeKeys: ' -5 15 ' }, { attributeKeys: ' 5 ' }],
   [{ listIds: ['found'] }, { found: true }, {}],
   [{ search: 'gc2b' }, { code: 'GC2BBBB' }, {}],

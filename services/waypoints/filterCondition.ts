@@ -1,5 +1,6 @@
 import { between, type Column, eq, inArray, isNotNull, isNull, not, type SQL, sql } from 'drizzle-orm';
 
+import { OKAPI_ATTRIBUTE_CODES } from '../../config/attributes';
 import { MAX_SEARCH_WORD_COUNT } from '../../config/waypointLimits';
 import { waypoints } from '../../database/schema/waypoints';
 import type { WaypointFilter } from '../../types/filter';
@@ -32,7 +33,8 @@ function matchSearch(search: string): SQL[] {
 }
 
 function hasAttribute(key: string): SQL {
-  return containsText(waypoints.attributeKeys, ` ${key} `);
+  const equivalentKeys = [key, ...(OKAPI_ATTRIBUTE_CODES[Number(key)] ?? [])];
+  return matchAny(...equivalentKeys.map((each) => containsText(waypoints.attributeKeys, ` ${each} `)));
 }
 
 function hasRecentDidNotFind(): SQL {

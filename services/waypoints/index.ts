@@ -21,7 +21,7 @@ export interface WaypointService {
   setPin(waypointId: string, pin: Pin): Promise<void>;
   setPins(selection: WaypointSelection, pin: Pin): Promise<PinAssignment[]>;
   restorePins(assignments: PinAssignment[]): Promise<void>;
-  previewDeletion(selection: WaypointSelection): Promise<DeletionPreview>;
+  previewDeletion(selection: WaypointSelection): Promise<DeletionPreview | null>;
   delete(selection: WaypointSelection): Promise<void>;
 }
 
