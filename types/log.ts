@@ -7,3 +7,21 @@ export type LogStatus = (typeof LOG_STATUSES)[number];
 /** The characters of the waypoints.recentLogs column. */
 export const RECENT_LOG_CHARACTERS = { found: 'F', didNotFind: 'D', note: 'N' } as const;
 export const RECENT_LOG_COUNT = 5;
+
+export interface LogFormValues {
+  type: LogType;
+  /** Milliseconds since the epoch. */
+  timestamp: number;
+  utcOffsetMinutes: number;
+  text: string;
+  favourite: boolean;
+  password: string;
+}
+
+/** The tabs of the Logs screen. */
+export const LOG_GROUP_STATUSES = {
+  toSend: ['pending', 'failed'],
+  sent: ['sent'],
+  local: ['local'],
+} as const satisfies Record<string, readonly LogStatus[]>;
+export type LogGroup = keyof typeof LOG_GROUP_STATUSES;

@@ -1,7 +1,44 @@
+import { reportError } from '../errors';
 import type { ServiceContext } from '../ServiceContext';
+import { createLiveImportService, type LiveImportService } from './liveImportService';
+import { createSessionService, type SessionService } from './sessionService';
+import { readSession } from './sessionStorage';
+import { createSourceService, type SourceService } from './sourceService';
+import { deleteSources } from './sourceStore';
 
-export interface SourceServices {}
+export interface SourceServices {
+  session: SessionService;
+  sources: SourceService;
+  liveImport: LiveImportService;
+}
 
 export function createSourceServices(context: ServiceContext): SourceServices {
-  return {};
+  const { connectivity, secureStorage } = context.platform;
+  const sources = createSourceService(context);
+
+  async function reconcileSources(signal: AbortSignal): Promise<void> {
+    if (await readSession(secureStorage)) {
+      if (await connectivity.isOnline()) await sources.refresh(signal);
+    } else if ((await sources.list()).length > 0) {
+      // A system backup restores the database to a new phone without the secure storage.
+      await deleteSources(context);
+    }
+  }
+
+  context.onStart(async () => {
+    const controller = new AbortController();
+    const reconciliation = reconcileSources(controller.signal).catch(
+      (error: unknown) => void reportError(error),
+    );
+    return () => {
+      controller.abort();
+      return reconciliation;
+    };
+  });
+
+  return {
+    session: createSessionService(context, sources),
+    sources,
+    liveImport: createLiveImportService(context),
+  };
 }

@@ -1,0 +1,79 @@
+import { and, eq, inArray, isNull, type SQL } from 'drizzle-orm';
+
+import type { Database } from '../../database/connection';
+import { logs } from '../../database/schema/logs';
+import type { LogGroup } from '../../types/log';
+import { updateLog } from './logAttempts';
+import { type LogEntry, listLogEntries, matchLogGroup, matchLogIds } from './logQueries';
+import { endFailurePause } from './queuePause';
+import { findMissingFields, getPendingColumns, isSendable } from './sendRules';
+import { countAllFinds, fillTemplate } from './templateText';
+
+/** A group stands for Send all, which skips exported logs and those that need a review. */
+export type LogSelection = { logIds: string[] } | { group: LogGroup };
+
+export interface SendResult {
+  /** Includes the selected logs that were already pending. */
+  queuedCount: number;
+  /** Logs that lack a text or a password. */
+  incompleteCount: number;
+  /** Logs whose source is not connected or has no live logging. */
+  unconnectedCount: number;
+}
+
+function matchSelection(selection: LogSelection): SQL | undefined {
+  if ('logIds' in selection) return matchLogIds(selection.logIds);
+  return and(matchLogGroup(selection.group), isNull(logs.exportedAt), eq(logs.requiresReview, false));
+}
+
+export async function planSend(
+  database: Database,
+  selection: LogSelection,
+): Promise<{ entries: LogEntry[]; result: SendResult }> {
+  const selected = await listLogEntries(database, matchSelection(selection));
+  const pending = selected.filter(({ log }) => log.status === 'pending');
+  const unsent = selected.filter(({ log }) => log.status === 'local' || log.status === 'failed');
+  const sendable = unsent.filter(isSendable);
+  const complete = sendable.filter(
+    (entry) => findMissingFields(entry.log, entry.requiresPassword).length === 0,
+  );
+  return {
+    entries: [...pending, ...complete],
+    result: {
+      queuedCount: pending.length + complete.length,
+      incompleteCount: sendable.length - complete.length,
+      unconnectedCount: unsent.length - sendable.length,
+    },
+  };
+}
+
+/** Queues the selection with a fresh retry schedule. */
+export async function queueLogs(transaction: Database, selection: LogSelection): Promise<SendResult> {
+  const { entries, result } = await planSend(transaction, selection);
+  for (const { log, source } of entries) await updateLog(transaction, log.id, getPendingColumns(log, source));
+  await endFailurePause(transaction);
+  return result;
+}
+
+/** Fills text's placeholders for each local or failed log, and returns how many it wrote. */
+export async function applyTextToLogs(
+  transaction: Database,
+  logIds: string[],
+  text: string,
+  replacesExistingText: boolean,
+): Promise<number> {
+  const entries = await listLogEntries(
+    transaction,
+    and(
+      matchLogIds(logIds),
+      inArray(logs.status, ['local', 'failed']),
+      replacesExistingText ? undefined : eq(logs.text, ''),
+    ),
+  );
+  const totalFindCount = await countAllFinds(transaction);
+  for (const { log, waypoint } of entries) {
+    const filledText = await fillTemplate(transaction, text, { ...log, waypoint }, totalFindCount);
+    await updateLog(transaction, log.id, { text: filledText });
+  }
+  return entries.length;
+}

@@ -1,0 +1,140 @@
+import { eq } from 'drizzle-orm';
+
+import type { Database } from '../../database/connection';
+import { type Log, logs, unsavedLogForms } from '../../database/schema/logs';
+import { t } from '../../locales/i18n';
+import type { LogFormValues, LogStatus } from '../../types/log';
+import { createLogTime, getLogDay, type LogTime } from '../../utils/logTime';
+import { UserFacingError } from '../errors';
+import type { ServiceContext } from '../ServiceContext';
+import { acceptsLogs } from '../sources/sourceStore';
+import { findLog, hasSameContent, updateLog } from './logAttempts';
+import { findLastLogText, getLogSubject, listLogsOfWaypoint, type LogSubject } from './logQueries';
+import { getPendingColumns, LOCAL_COLUMNS } from './sendRules';
+import { updateWaypointFlags } from './waypointFlags';
+
+export interface LogForm extends LogSubject {
+  /** Chosen when the form opens, so that saving twice writes one log. */
+  logId: string;
+  /** Undefined for a new log. */
+  log: Log | undefined;
+  storageKey: string;
+  savedValues: LogFormValues;
+  unsavedValues: LogFormValues | null;
+  hasOtherFind: boolean;
+  lastLogText: string | null;
+}
+
+export interface LogFormService {
+  /** Without logId, it continues the cache's one-tap draft if there is one. */
+  open(waypointId: string, logId?: string): Promise<LogForm>;
+  storeUnsaved(form: LogForm, values: LogFormValues): Promise<void>;
+  discardUnsaved(form: LogForm): Promise<void>;
+  save(form: LogForm, values: LogFormValues, options?: { isDraft?: boolean }): Promise<LogStatus>;
+}
+
+export function getFormTime({ timestamp, utcOffsetMinutes }: LogFormValues): LogTime {
+  return { date: new Date(timestamp), utcOffsetMinutes };
+}
+
+/** True when saving the form queues the log. */
+export function isSentOnSave({ log, source }: Pick<LogForm, 'log' | 'source'>): boolean {
+  return log?.status === 'pending' || (log?.status !== 'sent' && acceptsLogs(source));
+}
+
+function getSavedValues(log: Log | undefined, isFound: boolean): LogFormValues {
+  const { date, utcOffsetMinutes } = log ?? createLogTime(new Date());
+  return {
+    type: log?.type ?? (isFound ? 'note' : 'found'),
+    timestamp: date.getTime(),
+    utcOffsetMinutes,
+    text: log?.text ?? '',
+    favourite: log?.favourite ?? false,
+    password: log?.password ?? '',
+  };
+}
+
+/** A Did not find from an earlier day is another visit. */
+function isDraftOfThisVisit(log: Log): boolean {
+  const isToday = getLogDay(log) === getLogDay(createLogTime(new Date()));
+  return log.status === 'local' && log.text === '' && (log.type === 'found' || isToday);
+}
+
+async function findUnsavedForm(database: Database, key: string) {
+  return database.select().from(unsavedLogForms).where(eq(unsavedLogForms.key, key)).get();
+}
+
+export async function deleteUnsavedForm(database: Database, key: string): Promise<void> {
+  await database.delete(unsavedLogForms).where(eq(unsavedLogForms.key, key));
+}
+
+async function writeLog(transaction: Database, form: LogForm, values: LogFormValues, isDraft: boolean) {
+  // The queue or a sign-out may have changed both since the form opened.
+  const { source } = await getLogSubject(transaction, form.waypoint.id);
+  const log = await findLog(transaction, form.logId);
+  const content = {
+    ...getFormTime(values),
+    type: values.type,
+    text: values.text,
+    favourite: values.favourite && values.type === 'found',
+    password: values.password,
+  };
+  const delivery: Partial<Log> =
+    log?.status === 'sent'
+      ? { hasUnsentEdit: log.hasUnsentEdit || !hasSameContent(log, { ...log, ...content }) }
+      : !isDraft && isSentOnSave({ log, source })
+        ? getPendingColumns(log, source)
+        : LOCAL_COLUMNS;
+  const columns = { ...content, ...delivery, status: delivery.status ?? 'sent' };
+
+  if (log) await updateLog(transaction, log.id, columns);
+  else await transaction.insert(logs).values({ ...columns, id: form.logId, waypointId: form.waypoint.id });
+  await updateWaypointFlags(transaction, form.waypoint.id, log?.type ?? null, values.type);
+  await deleteUnsavedForm(transaction, form.storageKey);
+  return columns.status;
+}
+
+export function createLogFormService(context: ServiceContext): LogFormService {
+  const { database } = context;
+  return {
+    async open(waypointId, logId) {
+      const subject = await getLogSubject(database, waypointId);
+      const { waypoint } = subject;
+      const ownLogs = await listLogsOfWaypoint(database, waypoint.id);
+      const log = ownLogs.find((ownLog) => (logId ? ownLog.id === logId : isDraftOfThisVisit(ownLog)));
+      if (logId && !log) throw new UserFacingError(t('logs.errors.logDeleted'));
+
+      const unsavedForm =
+        (log && (await findUnsavedForm(database, log.id))) ??
+        (logId ? undefined : await findUnsavedForm(database, waypoint.id));
+      const formLogId = log?.id ?? context.platform.createUuid();
+      return {
+        ...subject,
+        logId: formLogId,
+        log,
+        storageKey: unsavedForm?.key ?? log?.id ?? waypoint.id,
+        savedValues: getSavedValues(log, waypoint.found),
+        unsavedValues: unsavedForm?.formValues ?? null,
+        hasOtherFind: ownLogs.some((ownLog) => ownLog.type === 'found' && ownLog !== log),
+        lastLogText: await findLastLogText(database, formLogId),
+      };
+    },
+
+    async storeUnsaved(form, formValues) {
+      await database
+        .insert(unsavedLogForms)
+        .values({ key: form.storageKey, waypointId: form.waypoint.id, formValues })
+        .onConflictDoUpdate({ target: unsavedLogForms.key, set: { formValues } });
+    },
+
+    discardUnsaved: (form) => deleteUnsavedForm(database, form.storageKey),
+
+    async save(form, values, { isDraft = false } = {}) {
+      const status = await context.runTransaction((transaction) =>
+        writeLog(transaction, form, values, isDraft),
+      );
+      context.changes.publish('logs', 'waypoints', 'lists');
+      return status;
+    },
+  };
+}

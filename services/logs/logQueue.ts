@@ -1,0 +1,124 @@
+import { Mutex } from 'async-mutex';
+
+import { reportError } from '../errors';
+import type { ServiceContext } from '../ServiceContext';
+import { callAuthorized } from '../sources/authorizedCall';
+import { readSession, type StoredSession } from '../sources/sessionStorage';
+import {
+  type Attempt,
+  beginAttempt,
+  buildLogRequest,
+  findNextAttempt,
+  recordFailure,
+  recordSuccess,
+} from './logAttempts';
+import { endFailurePause, endPause, getRemainingPauseMs } from './queuePause';
+
+export interface LogQueue {
+  getSendingLogId(): string | null;
+  /** Resolves when the queue has sent what it can send now. */
+  waitUntilIdle(): Promise<void>;
+  /** Waits for the request in flight, and starts no other until callback ends. */
+  runWhileSendingPaused<T>(callback: () => Promise<T>): Promise<T>;
+}
+
+/** Sends pending logs one at a time. All of its state but the request in flight is in SQLite. */
+export function createLogQueue(context: ServiceContext): LogQueue {
+  const { connectivity, foreground, secureStorage } = context.platform;
+  const mutex = new Mutex();
+  const stopController = new AbortController();
+  const { signal } = stopController;
+  let sendingLogId: string | null = null;
+  let pauseTimer: ReturnType<typeof setTimeout> | undefined;
+  let activeDrain: Promise<void> | null = null;
+  let isDrainRequested = false;
+
+  async function sendLog(attempt: Attempt, session: StoredSession): Promise<void> {
+    try {
+      const receipt = await callAuthorized(
+        context,
+        { sourceId: attempt.source.id, signal, session },
+        (client) => client.submitLog(attempt.source, buildLogRequest(attempt)),
+      );
+      await context.runTransaction((transaction) => recordSuccess(transaction, attempt, receipt));
+    } catch (error) {
+      if (signal.aborted) return;
+      const isOnline = await connectivity.isOnline();
+      await context.runTransaction((transaction) => recordFailure(transaction, attempt, error, isOnline));
+    }
+  }
+
+  /** Each change that it publishes requests the next step. */
+  async function runStep(): Promise<void> {
+    clearTimeout(pauseTimer);
+    const session = await readSession(secureStorage);
+    if (!session?.token || !(await connectivity.isOnline())) return;
+
+    try {
+      const step = await context.runTransaction(async (transaction) => {
+        const attempt = await findNextAttempt(transaction);
+        if (!attempt) return endFailurePause(transaction);
+        const remainingPauseMs = await getRemainingPauseMs(transaction);
+        if (remainingPauseMs > 0) return scheduleResume(remainingPauseMs);
+        // Set inside the transaction, so that a deletion either precedes the attempt or sees it.
+        sendingLogId = attempt.log.id;
+        return { attempt, hasBegun: await beginAttempt(transaction, attempt, session.userId) };
+      });
+      if (!step) return;
+      if (step.hasBegun) {
+        context.changes.publish('logs');
+        await sendLog(step.attempt, session);
+      }
+    } finally {
+      sendingLogId = null;
+    }
+    context.changes.publish('logs');
+  }
+
+  /** The timer ends the pause itself, because the clock can change while it runs. */
+  function scheduleResume(delayMs: number): void {
+    pauseTimer = setTimeout(() => endPause(context.database).then(requestDrain, reportError), delayMs);
+  }
+
+  async function drainQueue(): Promise<void> {
+    try {
+      while (isDrainRequested && !signal.aborted) {
+        isDrainRequested = false;
+        await mutex.runExclusive(runStep);
+      }
+    } catch (error) {
+      reportError(error);
+    }
+    activeDrain = null;
+  }
+
+  function requestDrain(): void {
+    if (signal.aborted) return;
+    isDrainRequested = true;
+    activeDrain ??= drainQueue();
+  }
+
+  context.onStart(async () => {
+    const unsubscribeCallbacks = [
+      connectivity.subscribe(requestDrain),
+      // Timers do not run in the background.
+      foreground.subscribe(requestDrain),
+      context.changes.subscribe((topics) => {
+        if (topics.includes('logs') || topics.includes('sources')) requestDrain();
+      }),
+    ];
+    requestDrain();
+    return async () => {
+      unsubscribeCallbacks.forEach((unsubscribe) => unsubscribe());
+      stopController.abort();
+      await activeDrain;
+      clearTimeout(pauseTimer);
+    };
+  });
+
+  return {
+    getSendingLogId: () => sendingLogId,
+    waitUntilIdle: async () => void (await activeDrain),
+    runWhileSendingPaused: (callback) => mutex.runExclusive(callback),
+  };
+}

@@ -1,0 +1,138 @@
+import { and, eq, ne } from 'drizzle-orm';
+
+import { type Log, logs } from '../../database/schema/logs';
+import { t } from '../../locales/i18n';
+import type { LogGroup, LogStatus, LogType } from '../../types/log';
+import { createLogTime, getLogDay } from '../../utils/logTime';
+import { UserFacingError } from '../errors';
+import type { ServiceContext } from '../ServiceContext';
+import { applyTextToLogs, type LogSelection, planSend, queueLogs, type SendResult } from './bulkActions';
+import { deleteUnsavedForm } from './logFormService';
+import {
+  countLogsByStatus,
+  getLogSubject,
+  listLogEntries,
+  listLogsOfWaypoint,
+  type LogEntry,
+  matchLogGroup,
+  matchLogIds,
+} from './logQueries';
+import { createLogQueue, type LogQueue } from './logQueue';
+import { getRemainingPauseMs } from './queuePause';
+import { LOCAL_COLUMNS } from './sendRules';
+import { updateWaypointFlags } from './waypointFlags';
+
+export interface QuickLogResult {
+  logId: string;
+  /** The cache's id, also when the tap was on its child. */
+  waypointId: string;
+  /** False when the visit already had this log, which is then left as it is. */
+  isNew: boolean;
+}
+
+export interface LogService extends LogQueue {
+  list(group: LogGroup, limit: number): Promise<LogEntry[]>;
+  listIds(group: LogGroup): Promise<string[]>;
+  listByIds(logIds: string[]): Promise<LogEntry[]>;
+  listForWaypoint(waypointId: string): Promise<Log[]>;
+  countByStatus(): Promise<Record<LogStatus, number>>;
+  countPending(): Promise<number>;
+  /** Returns when the paused queue tries again, or null. */
+  getNextAttemptTime(): Promise<Date | null>;
+  /** Stores a local draft with no text. */
+  logQuickly(waypointId: string, type: Exclude<LogType, 'note'>): Promise<QuickLogResult>;
+  /** Returns what send would do, and changes nothing. */
+  previewSend(selection: LogSelection): Promise<SendResult>;
+  send(selection: LogSelection): Promise<SendResult>;
+  applyText(logIds: string[], text: string, options?: { replacesExistingText?: boolean }): Promise<number>;
+  /** Takes pending and failed logs out of the queue. */
+  keepLocal(logIds: string[]): Promise<void>;
+  remove(logIds: string[]): Promise<void>;
+}
+
+export function createLogService(context: ServiceContext): LogService {
+  const { database, changes, runTransaction } = context;
+  const queue = createLogQueue(context);
+
+  /** A request cannot be recalled, so the user must not be told that its log was withdrawn. */
+  function assertNotSending(logIds: string[]): void {
+    if (logIds.some((logId) => logId === queue.getSendingLogId())) {
+      throw new UserFacingError(t('logs.errors.beingSent'));
+    }
+  }
+
+  return {
+    ...queue,
+    list: (group, limit) => listLogEntries(database, matchLogGroup(group), limit),
+    listByIds: (logIds) => listLogEntries(database, matchLogIds(logIds)),
+    listForWaypoint: (waypointId) => listLogsOfWaypoint(database, waypointId),
+    countByStatus: () => countLogsByStatus(database),
+    countPending: () => database.$count(logs, eq(logs.status, 'pending')),
+
+    async listIds(group) {
+      const rows = await database.select({ id: logs.id }).from(logs).where(matchLogGroup(group));
+      return rows.map(({ id }) => id);
+    },
+
+    async getNextAttemptTime() {
+      const remainingMs = await runTransaction(getRemainingPauseMs);
+      return remainingMs > 0 ? new Date(Date.now() + remainingMs) : null;
+    },
+
+    async logQuickly(tappedWaypointId, type) {
+      const time = createLogTime(new Date());
+      const result = await runTransaction(async (transaction) => {
+        const waypointId = (await getLogSubject(transaction, tappedWaypointId)).waypoint.id;
+        const existingLog = (await listLogsOfWaypoint(transaction, waypointId)).find(
+          (log) => log.type === type && (type === 'found' || getLogDay(log) === getLogDay(time)),
+        );
+        if (existingLog) return { logId: existingLog.id, waypointId, isNew: false };
+
+        const id = context.platform.createUuid();
+        await transaction.insert(logs).values({ id, waypointId, type, ...time, text: '', status: 'local' });
+        await updateWaypointFlags(transaction, waypointId, null, type);
+        return { logId: id, waypointId, isNew: true };
+      });
+      changes.publish('logs', 'waypoints', 'lists');
+      return result;
+    },
+
+    previewSend: async (selection) => (await planSend(database, selection)).result,
+
+    async send(selection) {
+      const result = await runTransaction((transaction) => queueLogs(transaction, selection));
+      changes.publish('logs');
+      return result;
+    },
+
+    async applyText(logIds, text, { replacesExistingText = false } = {}) {
+      const writtenCount = await runTransaction((transaction) =>
+        applyTextToLogs(transaction, logIds, text, replacesExistingText),
+      );
+      changes.publish('logs');
+      return writtenCount;
+    },
+
+    async keepLocal(logIds) {
+      await runTransaction(async (transaction) => {
+        assertNotSending(logIds);
+        await transaction
+          .update(logs)
+          .set(LOCAL_COLUMNS)
+          .where(and(matchLogIds(logIds), ne(logs.status, 'sent')));
+      });
+      changes.publish('logs');
+    },
+
+    async remove(logIds) {
+      await runTransaction(async (transaction) => {
+        assertNotSending(logIds);
+        for (const log of await transaction.delete(logs).where(matchLogIds(logIds)).returning()) {
+          await updateWaypointFlags(transaction, log.waypointId, log.type, null);
+          await deleteUnsavedForm(transaction, log.id);
+        }
+      });
+      changes.publish('logs', 'waypoints', 'lists');
+    },
+  };
+}
