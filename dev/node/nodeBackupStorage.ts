@@ -1,5 +1,11 @@
+import path from 'node:path';
+
 import type { BackupStorage } from '../../platform/backupStorage';
+import { openNodeSqlDriver } from './nodeSqlDriver';
 
 export function createNodeBackupStorage(storageDirectory: string): BackupStorage {
-  return {};
+  return {
+    withDatabaseFile: (relativePath, callback) => callback(path.join(storageDirectory, relativePath)),
+    openDatabase: async (fileName) => openNodeSqlDriver(fileName),
+  };
 }
