@@ -8,6 +8,11 @@ export interface MapCamera {
   zoom: number;
 }
 
+export interface ZoomRange {
+  min: number;
+  max: number;
+}
+
 /** In points. */
 export interface MapSize {
   width: number;
@@ -20,29 +25,39 @@ export interface MapInsets {
   bottom: number;
 }
 
-/** A box whose edges lie on the cluster grid of a whole zoom level. Nearby cameras share one. */
+/** A rectangle of cells in the quadkey grid of `level`. Nearby cameras share one. */
 export interface MapRegion {
-  bounds: BoundingBox;
+  /** The camera's zoom level, rounded. */
   zoom: number;
-  cellWidthDegrees: number;
-  cellHeightDegrees: number;
+  level: number;
+  firstColumn: number;
+  columnCount: number;
+  firstRow: number;
+  rowCount: number;
 }
 
 export interface MapPin
-  extends
-    Coordinates,
-    Pick<Waypoint, 'id' | 'kind' | 'type' | 'typeImage' | 'pin' | 'status' | 'found' | 'didNotFind'> {
+  extends Coordinates, Pick<Waypoint, 'id' | 'typeImage' | 'pin' | 'status' | 'found' | 'didNotFind'> {
+  isChild: boolean;
   isSolved: boolean;
   isHighlighted: boolean;
 }
 
 export interface MapCluster extends Coordinates {
   count: number;
-  /** The grid cells that hold the cluster's waypoints. */
-  cells: BoundingBox[];
+  /** The grid level of cellKeys. */
+  level: number;
+  /** The first quadkey of each cell that holds the cluster's waypoints. */
+  cellKeys: number[];
 }
 
 export interface MapMarkers {
   pins: MapPin[];
   clusters: MapCluster[];
+}
+
+export interface MapViewport {
+  camera: MapCamera;
+  size: MapSize;
+  bounds: BoundingBox;
 }
