@@ -49,6 +49,11 @@ export type WaypointFilter = z.infer<typeof filterSchema>;
 
 export const EMPTY_FILTER: WaypointFilter = filterSchema.parse({});
 
+/** Returns the filter of an opened list, or filter itself without listId. */
+export function restrictToList(filter: WaypointFilter, listId: string | undefined): WaypointFilter {
+  return listId ? { ...filter, listIds: [listId] } : filter;
+}
+
 export const WAYPOINT_SORTS = [
   'distance',
   'name',

@@ -6,10 +6,13 @@ export function isSystemListId(listId: string): listId is SystemListId {
   return SYSTEM_LIST_IDS.some((systemListId) => systemListId === listId);
 }
 
-export interface ListSummary {
+export interface NamedList {
   id: string;
   /** For a system list, in the user's language. */
   name: string;
+}
+
+export interface ListSummary extends NamedList {
   system: boolean;
   /** Excludes ignored caches, except in the Ignored list. */
   waypointCount: number;

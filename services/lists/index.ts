@@ -1,3 +1,6 @@
+import { eq } from 'drizzle-orm';
+
+import { listVariables } from '../../database/schema/formulas';
 import type { UserList } from '../../database/schema/lists';
 import type { WaypointSelection } from '../../types/filter';
 import type { ListSummary } from '../../types/list';
@@ -23,6 +26,8 @@ export interface ListService {
   rename(listId: string, name: string): Promise<void>;
   move(listId: string, offset: number): Promise<void>;
   delete(listId: string): Promise<void>;
+  /** Counts the shared variables that delete would remove. */
+  countVariables(listId: string): Promise<number>;
   /** Returns the ids of the waypoints that were not members before. */
   addMembers(listId: string, selection: WaypointSelection): Promise<string[]>;
   /** Returns the ids of the waypoints that were members before. */
@@ -75,6 +80,7 @@ export function createListServices(context: ServiceContext): ListServices {
         changes.publish('lists', 'waypoints', 'variables');
       },
 
+      countVariables: (listId) => database.$count(listVariables, eq(listVariables.listId, listId)),
       addMembers: (listId, selection) => changeMembers(addMembersWhere, listId, selection),
       removeMembers: (listId, selection) => changeMembers(removeMembersWhere, listId, selection),
       getListIdsByWaypoint: (waypointIds) => getListIdsByWaypoint(database, waypointIds),

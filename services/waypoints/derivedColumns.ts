@@ -2,6 +2,7 @@ import type { Waypoint } from '../../database/schema/waypoints';
 import type { Coordinates } from '../../types/geo';
 import { getUnitVector } from '../../utils/geodesy';
 import { normalizeForSearch } from '../../utils/text';
+import { getQuadkey } from '../map/quadkey';
 
 const SORT_NUMBER_WIDTH = 6;
 
@@ -11,7 +12,7 @@ export type DerivedColumnInputs = Pick<
 >;
 export type DerivedColumns = Pick<
   Waypoint,
-  'displayLat' | 'displayLon' | 'unitX' | 'unitY' | 'unitZ' | 'sortName' | 'searchText'
+  'displayLat' | 'displayLon' | 'unitX' | 'unitY' | 'unitZ' | 'quadkey' | 'sortName' | 'searchText'
 >;
 
 export function getDisplayName(waypoint: Pick<Waypoint, 'name' | 'customName'>): string {
@@ -43,6 +44,7 @@ export function computeDerivedColumns(waypoint: DerivedColumnInputs): DerivedCol
     unitX: unitVector?.x ?? null,
     unitY: unitVector?.y ?? null,
     unitZ: unitVector?.z ?? null,
+    quadkey: coordinates && getQuadkey(coordinates),
     sortName: getSortName(getDisplayName(waypoint)),
     searchText: normalizeForSearch(
       [waypoint.code, waypoint.name, waypoint.customName, waypoint.owner].join('\n'),

@@ -6,6 +6,7 @@ import { waypoints } from '../../database/schema/waypoints';
 import type { WaypointFilter } from '../../types/filter';
 import { RECENT_LOG_CHARACTERS } from '../../types/log';
 import { normalizeForSearch } from '../../utils/text';
+import { buildAreaCondition } from '../overlays/areaCondition';
 import type { ServiceContext } from '../ServiceContext';
 import { hasMembership, matchAll, matchAny } from './conditions';
 
@@ -91,5 +92,6 @@ export async function buildFilterCondition(context: ServiceContext, filter: Wayp
     ...filter.excludedAttributeKeys.map((key) => not(hasAttribute(key))),
     matchLists(filter.listIds),
     matchVisibility(filter),
+    filter.area ? await buildAreaCondition(context, filter.area) : undefined,
   );
 }
