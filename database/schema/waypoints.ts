@@ -58,6 +58,8 @@ export const waypoints = sqliteTable(
     unitX: real(),
     unitY: real(),
     unitZ: real(),
+    /** A Z-order key: the waypoints of a map cell are one range of it. */
+    quadkey: integer(),
     sortName: text().notNull(),
     searchText: text().notNull(),
 
@@ -71,8 +73,32 @@ export const waypoints = sqliteTable(
     index('waypoints_parent')
       .on(table.parentId)
       .where(sql`parent_id is not null`),
+    index('waypoints_parent_code')
+      .on(table.parentCode)
+      .where(sql`parent_code is not null`),
     index('waypoints_position').on(table.displayLat, table.displayLon),
     index('waypoints_name').on(table.sortName, table.id),
+    // Covers every column that buildFilterCondition reads, so that clusters and counts never read the table.
+    index('waypoints_map').on(
+      table.quadkey,
+      table.displayLat,
+      table.displayLon,
+      table.parentId,
+      table.id,
+      table.found,
+      table.type,
+      table.typeImage,
+      table.pin,
+      table.size,
+      table.status,
+      table.sourceId,
+      table.difficulty,
+      table.terrain,
+      table.correctedLat,
+      table.recentLogs,
+      table.attributeKeys,
+      table.searchText,
+    ),
   ],
 );
 
