@@ -28,6 +28,8 @@ export interface FormattedText {
 export interface ImportedWaypoint {
   kind: WaypointKind;
   code: string;
+  /** Another name by which children refer to this cache: the label of a cache that GSAK renamed. */
+  alias?: string;
   /** For a child, the reference to its parent as the origin wrote it. */
   parentCode: string | null;
   name: string | null;

@@ -1,0 +1,8 @@
+/** The GPX entries of one file, after unzipping. */
+export const MAX_GPX_BYTES = 2 * 1024 ** 3;
+/** One <wpt> element, in UTF-16 code units. */
+export const MAX_RECORD_LENGTH = 16 * 1024 ** 2;
+export const MAX_NESTING_DEPTH = 100;
+export const MAX_ZIP_ENTRY_COUNT = 1000;
+/** A job counts every failed record, and lists this many. */
+export const MAX_LISTED_FAILURE_COUNT = 1000;

@@ -1,0 +1,111 @@
+import { MAX_LISTED_FAILURE_COUNT } from '../../config/importLimits';
+import type { ImportedWaypoint } from '../../types/importedWaypoint';
+import type { RunningJob } from '../jobs/jobRunner';
+import { addMembers } from '../lists/memberships';
+import type { ServiceContext } from '../ServiceContext';
+import { createBoundsTracker } from './bounds';
+import type { ChangeReport } from './changeReport';
+import type { FailedRecord, GpxPart } from './gpx/readGpx';
+import { mergeWaypoints } from './mergeWaypoints';
+
+/** A batch ends at either size. Screens' queries wait for its transaction, so it must stay short. */
+const BATCH_RECORD_COUNT = 200;
+const BATCH_BYTES = 1024 * 1024;
+const PROGRESS_INTERVAL_MS = 250;
+/** Each publication makes the map and the lists query again. */
+const PUBLISH_INTERVAL_MS = 1000;
+
+export interface BatchWriter {
+  counts: { added: number; updated: number; failed: number; childCount: number };
+  /** readByteCount covers all documents of the file. The parts between two flushes are of one document. */
+  add(part: GpxPart, readByteCount: number): Promise<void>;
+  flush(): Promise<void>;
+  /** Reports the final counts and publishes what is unpublished. */
+  finish(): Promise<void>;
+}
+
+export interface BatchWriterOptions {
+  job: RunningJob;
+  report: ChangeReport;
+  totalByteCount: number;
+  listId: string | undefined;
+}
+
+/** Stores the records of one import in batches, and keeps its job up to date. */
+export function createBatchWriter(context: ServiceContext, options: BatchWriterOptions): BatchWriter {
+  const { job, report, totalByteCount, listId } = options;
+  const counts = { added: 0, updated: 0, failed: 0, childCount: 0 };
+  const boundsTracker = createBoundsTracker();
+  const pendingWaypoints: ImportedWaypoint[] = [];
+  const pendingFailures: FailedRecord[] = [];
+  let listedAt: Date | null = null;
+  let byteCount = 0;
+  let flushedByteCount = 0;
+  let hasUnpublishedChanges = false;
+  let progressTime = performance.now();
+  let publishTime = performance.now();
+
+  function publishChanges(): void {
+    if (!hasUnpublishedChanges) return;
+    hasUnpublishedChanges = false;
+    publishTime = performance.now();
+    if (listId === undefined) context.changes.publish('waypoints');
+    else context.changes.publish('waypoints', 'lists');
+  }
+
+  function getProgress(): number {
+    return Math.min(1, byteCount / Math.max(1, totalByteCount));
+  }
+
+  async function storeWaypoints(waypoints: ImportedWaypoint[]): Promise<void> {
+    const result = await mergeWaypoints(context, waypoints, {
+      listedAt,
+      async onMerged(merged, transaction, driver) {
+        await report.addChanges(driver, merged);
+        if (listId !== undefined) await addMembers(transaction, listId, merged.waypointIds);
+      },
+    });
+    counts.added += result.added;
+    counts.updated += result.updated;
+    counts.childCount += result.childCount;
+    boundsTracker.add(result.positions);
+    hasUnpublishedChanges = true;
+  }
+
+  async function flush(): Promise<void> {
+    flushedByteCount = byteCount;
+    const waypoints = pendingWaypoints.splice(0);
+    const failures = pendingFailures.splice(0);
+    for (let start = 0; start < waypoints.length; start += 2 * BATCH_RECORD_COUNT) {
+      await storeWaypoints(waypoints.slice(start, start + 2 * BATCH_RECORD_COUNT));
+    }
+    if (failures.length > 0)
+      await context.runTransaction((_, driver) => report.addFailures(driver, failures));
+  }
+
+  return {
+    counts,
+    flush,
+
+    async add(part, readByteCount) {
+      listedAt = part.listedAt;
+      byteCount = readByteCount;
+      for (const waypoint of part.waypoints) pendingWaypoints.push(waypoint);
+      pendingFailures.push(...part.failures.slice(0, Math.max(0, MAX_LISTED_FAILURE_COUNT - counts.failed)));
+      counts.failed += part.failures.length;
+
+      if (pendingWaypoints.length >= BATCH_RECORD_COUNT || byteCount - flushedByteCount >= BATCH_BYTES)
+        await flush();
+      if (performance.now() - publishTime >= PUBLISH_INTERVAL_MS) publishChanges();
+      if (performance.now() - progressTime >= PROGRESS_INTERVAL_MS) {
+        progressTime = performance.now();
+        await job.reportProgress({ ...counts, progress: getProgress() });
+      }
+    },
+
+    async finish() {
+      publishChanges();
+      await job.reportProgress({ ...counts, progress: getProgress(), bounds: boundsTracker.getBounds() });
+    },
+  };
+}

@@ -1,0 +1,63 @@
+import type { FileReader, FileStorage } from '../../platform/files';
+import { isZipFile, listZipEntries, readZipEntry, type ZipEntry } from './zipEntries';
+
+const CHUNK_BYTES = 64 * 1024;
+/** The resource forks that macOS adds to a ZIP have the extension of the file that they describe. */
+const MACOS_ENTRY_PATTERN = /(^|\/)(__MACOSX\/|\._)/;
+
+/** A stored file, or one entry of a stored ZIP. */
+export interface SourceDocument {
+  /** The path inside the ZIP, or null for a file that is not a ZIP. */
+  entryName: string | null;
+  /** In bytes, after unzipping. It is an estimate for the last entry of a truncated ZIP. */
+  size: number;
+  /** Each call reads from the start, in chunks of at most 64 KB. */
+  readBytes(): AsyncIterable<Uint8Array>;
+}
+
+function createFileDocument(reader: FileReader): SourceDocument {
+  return {
+    entryName: null,
+    size: reader.size,
+    async *readBytes() {
+      for (let offset = 0; offset < reader.size; offset += CHUNK_BYTES) {
+        yield await reader.read(offset, Math.min(CHUNK_BYTES, reader.size - offset));
+      }
+    },
+  };
+}
+
+function createEntryDocument(reader: FileReader, entry: ZipEntry): SourceDocument {
+  return {
+    entryName: entry.name,
+    size: entry.size ?? reader.size,
+    async *readBytes() {
+      for await (const bytes of readZipEntry(reader, entry)) {
+        for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
+          yield bytes.subarray(offset, offset + CHUNK_BYTES);
+        }
+      }
+    },
+  };
+}
+
+/** Calls callback with the file at path, or with its entries if it is a ZIP. They are readable until callback ends. */
+export async function openDocuments<T>(
+  files: FileStorage,
+  path: string,
+  callback: (documents: SourceDocument[]) => Promise<T>,
+): Promise<T> {
+  const reader = await files.openReader(path);
+  try {
+    if (!(await isZipFile(reader))) return await callback([createFileDocument(reader)]);
+    const entries = (await listZipEntries(reader)).filter(({ name }) => !MACOS_ENTRY_PATTERN.test(name));
+    return await callback(entries.map((entry) => createEntryDocument(reader, entry)));
+  } finally {
+    await reader.close();
+  }
+}
+
+/** Keeps the ZIP entries that have extension. A file that is not a ZIP is kept whatever its name. */
+export function filterDocuments(documents: SourceDocument[], extension: '.gpx' | '.kml'): SourceDocument[] {
+  return documents.filter(({ entryName }) => entryName?.toLowerCase().endsWith(extension) ?? true);
+}

@@ -1,0 +1,218 @@
+import { t } from '../../../locales/i18n';
+import type { FormattedText, ImportedWaypoint } from '../../../types/importedWaypoint';
+import type { CacheStatus } from '../../../types/waypoint';
+import { getParentCodeBySuffix } from '../merge/matching';
+import { getCacheSize, getCacheType, getPointType } from '../rawTypes';
+import { normalizeCacheCode } from '../sourceFromCode';
+import { type CutElement, cutElements } from '../xml/cutElements';
+import { findChild, getAttribute, getChildText, parseElement, type XmlElement } from '../xml/parseElement';
+import { LISTING_CONTENT_PATTERN, readListingContent } from './listingContent';
+import {
+  InvalidRecordError,
+  parseBoolean,
+  parseCount,
+  parseDay,
+  parseNearestDay,
+  parsePosition,
+  parseRating,
+} from './values';
+
+const CACHE_EXTENSION_NAMES = ['cache', 'terracache', 'geocache'];
+const TYPE_AFFIXES = /^(?:Geocache|TerraCache|Waypoint)\||\|Found$/gi;
+
+/** The parts of a <wpt>. Extensions are matched by local name, since producers bind the prefixes differently. */
+interface GpxRecord {
+  wpt: XmlElement;
+  /** The extension of Groundspeak, TerraCaching or Geocaching Australia. */
+  cache: XmlElement | undefined;
+  opencaching: XmlElement | undefined;
+  gsak: XmlElement | undefined;
+  cachebox: XmlElement | undefined;
+  content: CutElement[];
+  /** The text of wpt/type, or an empty string. */
+  typeText: string;
+}
+
+function readRecord(xml: string): GpxRecord {
+  const { elements, remainder } = cutElements(xml, LISTING_CONTENT_PATTERN);
+  const wpt = parseElement(remainder);
+  // Extensions are children of wpt in GPX 1.0, and of wpt/extensions in GPX 1.1.
+  const extensions = { ...wpt, children: wpt.children.concat(findChild(wpt, 'extensions')?.children ?? []) };
+  const caches = extensions.children.filter(({ name }) => CACHE_EXTENSION_NAMES.includes(name));
+  // oc:cache has the local name of groundspeak:cache, and no name.
+  const cache = caches.find((element) => findChild(element, 'name')) ?? caches[0];
+  return {
+    wpt,
+    cache,
+    opencaching: caches.find((element) => element !== cache),
+    gsak: findChild(extensions, 'wptExtension'),
+    cachebox: findChild(extensions, 'cachebox-extension'),
+    content: elements,
+    typeText: getChildText(wpt, 'type') ?? '',
+  };
+}
+
+function toPlainText(text: string | null): FormattedText | null {
+  return text === null ? null : { text, isHtml: false };
+}
+
+function stripTypeAffixes(typeText: string | null): string | null {
+  return typeText?.replace(TYPE_AFFIXES, '') || null;
+}
+
+/** With GSAK's LatBeforeCorrect, the position of wpt is the corrected one. */
+function readPositions({
+  wpt,
+  gsak,
+}: GpxRecord): Pick<ImportedWaypoint, 'coordinates' | 'correctedCoordinates'> {
+  const position = parsePosition(getAttribute(wpt, 'lat'), getAttribute(wpt, 'lon'));
+  const originalLat = getChildText(gsak, 'LatBeforeCorrect');
+  const originalLon = getChildText(gsak, 'LonBeforeCorrect');
+  if (originalLat === null || originalLon === null)
+    return { coordinates: position, correctedCoordinates: null };
+  return { coordinates: parsePosition(originalLat, originalLon), correctedCoordinates: position };
+}
+
+/** Reads the fields that every kind has. The result is a plain waypoint. */
+function readPoint(record: GpxRecord): ImportedWaypoint {
+  const { wpt, gsak, typeText } = record;
+  const { coordinates, correctedCoordinates } = readPositions(record);
+  const symbol = getChildText(wpt, 'sym');
+  const rawType = stripTypeAffixes(typeText) ?? symbol;
+  return {
+    kind: 'plain',
+    code: getChildText(gsak, 'Code') ?? getChildText(wpt, 'name') ?? '',
+    parentCode: null,
+    name: getChildText(wpt, 'urlname'),
+    coordinates,
+    correctedCoordinates,
+    type: 'userPoint',
+    typeImage: getPointType(rawType).typeImage,
+    rawType,
+    size: null,
+    difficulty: null,
+    terrain: null,
+    status: null,
+    owner: null,
+    hiddenDate: null,
+    favouritePoints: null,
+    url: getChildText(wpt, 'url') ?? getAttribute(findChild(wpt, 'link'), 'href'),
+    attribution: null,
+    timeZone: null,
+    requiresPassword: null,
+    shortDescription: null,
+    description: null,
+    hint: null,
+    note: getChildText(gsak, 'GcNote'),
+    attributes: null,
+    found: symbol?.toLowerCase() === 'geocache found' || typeText.toLowerCase().endsWith('|found'),
+    didNotFind: parseBoolean(getChildText(gsak, 'DNF')) ?? false,
+    logs: [],
+  };
+}
+
+function readStatus(cache: XmlElement | undefined): CacheStatus | null {
+  const isArchived = parseBoolean(getAttribute(cache, 'archived'));
+  const isAvailable = parseBoolean(getAttribute(cache, 'available'));
+  if (isArchived) return 'archived';
+  if (isAvailable === null) return isArchived === null ? null : 'active';
+  return isAvailable ? 'active' : 'disabled';
+}
+
+function readCache(record: GpxRecord, point: ImportedWaypoint): ImportedWaypoint {
+  const { wpt, cache, opencaching, gsak } = record;
+  const rawType = stripTypeAffixes(
+    getChildText(cache, 'type') ?? getChildText(cache, 'style') ?? record.typeText,
+  );
+  const rawSize =
+    getChildText(opencaching, 'size') ?? getChildText(cache, 'container') ?? getChildText(cache, 'size');
+  const label = getChildText(wpt, 'name');
+  return Object.assign(
+    point,
+    getCacheType(rawType),
+    // Garmin's OpenCaching.com wrote the day of a log as local midnight in UTC.
+    readListingContent(record.content, point.code.startsWith('OX') ? parseNearestDay : parseDay),
+    {
+      kind: 'cache',
+      code: normalizeCacheCode(point.code),
+      alias: label !== null && label !== point.code ? label : undefined,
+      name: getChildText(cache, 'name') ?? point.name ?? getChildText(wpt, 'desc'),
+      rawType,
+      size: rawSize === null ? null : getCacheSize(rawSize),
+      difficulty: parseRating(getChildText(cache, 'difficulty')),
+      terrain: parseRating(getChildText(cache, 'terrain')),
+      status: readStatus(cache),
+      owner: getChildText(cache, 'owner') ?? getChildText(cache, 'placed_by'),
+      hiddenDate: parseDay(getChildText(wpt, 'time')),
+      favouritePoints: parseCount(getChildText(cache, 'favorite_points') ?? getChildText(gsak, 'FavPoints')),
+      requiresPassword: parseBoolean(getChildText(opencaching, 'requires_password')),
+      hint:
+        getChildText(cache, 'encoded_hints') ?? getChildText(cache, 'hint') ?? getChildText(cache, 'hints'),
+      note: getChildText(cache, 'personal_note') ?? point.note,
+    } satisfies Partial<ImportedWaypoint>,
+  );
+}
+
+function readChild(record: GpxRecord, point: ImportedWaypoint, parentCode: string): ImportedWaypoint {
+  const { wpt, cache, content } = record;
+  const name = getChildText(wpt, 'desc') ?? point.name;
+  const description =
+    toPlainText(getChildText(wpt, 'cmt')) ?? readListingContent(content, parseDay).description;
+  const typeImage = cache?.name === 'terracache' ? 'stage' : point.typeImage;
+  return {
+    ...point,
+    kind: 'child',
+    code: point.code || (name ?? ''),
+    parentCode,
+    name,
+    description,
+    typeImage,
+  };
+}
+
+function readPlainWaypoint({ wpt }: GpxRecord, point: ImportedWaypoint): ImportedWaypoint {
+  const description = getChildText(wpt, 'desc');
+  const comment = getChildText(wpt, 'cmt');
+  const { coordinates } = point;
+  return {
+    ...point,
+    // GPX does not require a name.
+    code: point.code || (coordinates ? `${coordinates.lat.toFixed(5)}, ${coordinates.lon.toFixed(5)}` : ''),
+    description: toPlainText(description),
+    shortDescription: comment === description ? null : toPlainText(comment),
+  };
+}
+
+/** Returns a parser for the <wpt> elements of one file, in order. It throws InvalidRecordError or BrokenXmlError. */
+export function createWaypointParser(): (xml: string) => ImportedWaypoint {
+  const codesByAlias = new Map<string, string>();
+  let lastTerraCache: { id: string | null; code: string } | null = null;
+
+  function findParentCode({ cache, gsak, cachebox, typeText }: GpxRecord, code: string): string | null {
+    const parent = getChildText(gsak, 'Parent') ?? getChildText(cachebox, 'Parent');
+    if (parent !== null) return codesByAlias.get(parent) ?? normalizeCacheCode(parent);
+    if (/^Waypoint\|/i.test(typeText)) return normalizeCacheCode(getParentCodeBySuffix(code));
+    if (cache?.name !== 'terracache') return null;
+
+    // A TerraCaching stage is a whole cache record that repeats the id of the cache before it.
+    const id = getAttribute(cache, 'id');
+    if (id !== null && id === lastTerraCache?.id && code !== lastTerraCache.code) return lastTerraCache.code;
+    lastTerraCache = { id, code };
+    return null;
+  }
+
+  function readWaypoint(record: GpxRecord): ImportedWaypoint {
+    const point = readPoint(record);
+    const parentCode = findParentCode(record, point.code);
+    if (parentCode !== null) return readChild(record, point, parentCode);
+    const isCache = record.cache !== undefined || /^Geocache\|/i.test(record.typeText);
+    return isCache ? readCache(record, point) : readPlainWaypoint(record, point);
+  }
+
+  return (xml) => {
+    const waypoint = readWaypoint(readRecord(xml));
+    if (waypoint.code === '') throw new InvalidRecordError(t('import.failures.noCode'));
+    if (waypoint.alias) codesByAlias.set(waypoint.alias, waypoint.code);
+    return waypoint;
+  };
+}

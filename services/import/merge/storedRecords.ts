@@ -1,0 +1,108 @@
+import { and, eq, getTableColumns, ne, type SQL, sql } from 'drizzle-orm';
+
+import type { Database } from '../../../database/connection';
+import {
+  type ListingLog,
+  listingLogs,
+  type WaypointDetails,
+  waypointDetails,
+} from '../../../database/schema/listings';
+import { type Waypoint, waypoints } from '../../../database/schema/waypoints';
+import type { Coordinates } from '../../../types/geo';
+import type { SqlDriver } from '../../../types/sql';
+import { isInIdSet } from '../../waypoints/conditions';
+import { computeDerivedColumns, type DerivedColumns } from '../../waypoints/derivedColumns';
+import { upsertRows } from './upsertRows';
+
+export type WaypointRow = Omit<Waypoint, keyof DerivedColumns>;
+/** id is null until the log is stored. */
+export type LogRow = Omit<ListingLog, 'id'> & { id: number | null };
+
+export interface WaypointRecord {
+  row: WaypointRow;
+  details: WaypointDetails;
+  logs: LogRow[];
+}
+
+/** A record during a merge. The merge replaces row, details and logs, and never mutates them. */
+export interface Draft extends WaypointRecord {
+  /** The state in the database, or null for a new record. */
+  stored: WaypointRecord | null;
+  /** The position that this merge received for the record, unless it came with corrected coordinates. */
+  importedCoordinates: Coordinates | null;
+}
+
+async function loadDrafts(database: Database, condition: SQL | undefined): Promise<Draft[]> {
+  const records = await database
+    .select({ row: getTableColumns(waypoints), details: getTableColumns(waypointDetails) })
+    .from(waypoints)
+    .innerJoin(waypointDetails, eq(waypointDetails.waypointId, waypoints.id))
+    .where(condition);
+  return records.map(({ row, details }) => {
+    const stored = { row, details, logs: [] };
+    return { ...stored, stored, importedCoordinates: null };
+  });
+}
+
+/** Loads the caches and plain waypoints that have one of codes, without their logs. */
+export function loadTopLevelDrafts(database: Database, codes: string[]): Promise<Draft[]> {
+  // The unary plus keeps the query planner on the index of the selective column.
+  return loadDrafts(database, and(isInIdSet(waypoints.code, codes), ne(sql`+${waypoints.kind}`, 'child')));
+}
+
+export function loadChildDrafts(
+  database: Database,
+  keys: { parentIds: string[]; parentCodes: string[]; orphanParentCodes: string[] },
+): Promise<Draft[]> {
+  const selectIds = (condition: SQL): SQL => sql`SELECT ${waypoints.id} FROM ${waypoints} WHERE ${condition}`;
+  return loadDrafts(
+    database,
+    sql`${waypoints.id} IN (
+      ${selectIds(isInIdSet(waypoints.parentId, keys.parentIds))}
+      UNION ${selectIds(isInIdSet(waypoints.parentCode, keys.parentCodes))}
+      UNION ${selectIds(isInIdSet(waypoints.parentCode, keys.orphanParentCodes))} AND +${waypoints.parentId} IS NULL
+    )`,
+  );
+}
+
+/** Adds their stored logs to drafts. */
+export async function loadLogs(database: Database, drafts: Draft[]): Promise<void> {
+  if (drafts.length === 0) return;
+  const draftsById = new Map(drafts.map((draft) => [draft.row.id, draft]));
+  const logs = await database
+    .select()
+    .from(listingLogs)
+    .where(isInIdSet(listingLogs.waypointId, [...draftsById.keys()]))
+    .orderBy(listingLogs.id);
+  for (const log of logs) draftsById.get(log.waypointId)?.logs.push(log);
+}
+
+function hasSameValues<T extends object>(left: T, right: T): boolean {
+  return (Object.keys(left) as (keyof T)[]).every(
+    (key) =>
+      left[key] === right[key] ||
+      (typeof left[key] === 'object' && JSON.stringify(left[key]) === JSON.stringify(right[key])),
+  );
+}
+
+function getChangedLogs({ logs, stored }: Draft): LogRow[] {
+  return logs.filter((log, index) => {
+    const storedLog = stored?.logs[index];
+    return !storedLog || !hasSameValues(log, storedLog);
+  });
+}
+
+/** Writes what differs from the database. drafts lists each parent before its children. */
+export async function saveDrafts(driver: SqlDriver, drafts: Draft[]): Promise<void> {
+  const rows = drafts
+    .filter(({ row, stored }) => row !== stored?.row)
+    .map(({ row }) => ({ ...row, ...computeDerivedColumns(row) }));
+  const details = drafts
+    .filter((draft) => !draft.stored || !hasSameValues(draft.details, draft.stored.details))
+    .map((draft) => draft.details);
+  const logs = drafts.flatMap(getChangedLogs);
+  await upsertRows(driver, waypoints, rows, ['id']);
+  await upsertRows(driver, waypointDetails, details, ['waypointId']);
+  // SQLite assigns an id in place of null.
+  await upsertRows(driver, listingLogs, logs as ListingLog[], ['id']);
+}

@@ -1,0 +1,49 @@
+import { getTableColumns, getTableName } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
+
+import type { SqlDriver, SqlValue } from '../../../types/sql';
+import { yieldToEventLoop } from '../eventLoop';
+
+/** SQLite allows 32,766. */
+const MAX_PARAMETER_COUNT = 10_000;
+
+/**
+ * Inserts rows, which all have the same keys. A row that conflicts on conflictKeys updates the stored row.
+ * Drizzle's query builder allocates several objects a parameter, which dominates an import without a JIT.
+ */
+export async function upsertRows<Table extends SQLiteTable>(
+  driver: SqlDriver,
+  table: Table,
+  rows: readonly Table['$inferInsert'][],
+  conflictKeys: readonly (keyof Table['$inferInsert'] & string)[],
+): Promise<void> {
+  if (!rows[0]) return;
+  const keys = Object.keys(rows[0]);
+  const columns: Record<string, SQLiteColumn> = getTableColumns(table);
+  const quoteKey = (key: string): string => `"${toSnakeCase(key)}"`;
+  const assignments = keys
+    .filter((key) => !conflictKeys.includes(key))
+    .map((key) => `${quoteKey(key)} = excluded.${quoteKey(key)}`);
+  const head = `INSERT INTO "${getTableName(table)}" (${keys.map(quoteKey).join()}) VALUES `;
+  const tail = ` ON CONFLICT (${conflictKeys.map(quoteKey).join()}) DO UPDATE SET ${assignments.join()}`;
+  const placeholders = `(${keys.map(() => '?').join()})`;
+  const rowsPerStatement = Math.floor(MAX_PARAMETER_COUNT / keys.length);
+
+  for (let start = 0; start < rows.length; start += rowsPerStatement) {
+    const statementRows: readonly Record<string, unknown>[] = rows.slice(start, start + rowsPerStatement);
+    const parameters: unknown[] = [];
+    for (const row of statementRows) {
+      for (const key of keys) {
+        const value = row[key];
+        const isSqlValue = value === null || typeof value === 'string' || typeof value === 'number';
+        parameters.push(isSqlValue ? value : columns[key]?.mapToDriverValue(value));
+      }
+    }
+    await driver.execute(
+      head + statementRows.map(() => placeholders).join() + tail,
+      parameters as SqlValue[],
+    );
+    await yieldToEventLoop();
+  }
+}

@@ -1,0 +1,145 @@
+import type { Database } from '../../database/connection';
+import type { Coordinates } from '../../types/geo';
+import type { ImportedWaypoint } from '../../types/importedWaypoint';
+import type { SqlDriver } from '../../types/sql';
+import type { ServiceContext } from '../ServiceContext';
+import { yieldToEventLoop } from './eventLoop';
+import { type CacheChange, getCacheChanges } from './merge/cacheChanges';
+import {
+  addToIndex,
+  createIndex,
+  type DraftIndex,
+  findChildMatch,
+  findParent,
+  findTopLevelMatch,
+  getParentCodes,
+  getParentReferences,
+} from './merge/matching';
+import {
+  applyOriginalCoordinates,
+  createDraft,
+  mergeRecord,
+  type MergeTimes,
+  toCoordinates,
+} from './merge/mergeRecord';
+import { type Draft, loadChildDrafts, loadLogs, loadTopLevelDrafts, saveDrafts } from './merge/storedRecords';
+
+export interface MergeResult {
+  /** added and updated count caches and plain waypoints. */
+  added: number;
+  updated: number;
+  childCount: number;
+  /** The caches and plain waypoints. */
+  waypointIds: string[];
+  cacheIds: string[];
+  changes: CacheChange[];
+  /** The displayed positions of the merged records. */
+  positions: Coordinates[];
+}
+
+export interface MergeOptions {
+  /** When the origin produced the records. null, as for a live result or an undated file, means now. */
+  listedAt: Date | null;
+  /** Runs in the transaction of the merge, after the records are written. */
+  onMerged?(result: MergeResult, transaction: Database, driver: SqlDriver): Promise<void>;
+}
+
+/** Ids that ascend with time append to SQLite's indexes. Random ones would rewrite pages all over them. */
+function createIdGenerator(now: Date, uuid: string): () => string {
+  const prefix = now.getTime().toString(36) + uuid.slice(-8);
+  let count = 0;
+  return () => prefix + (count++).toString(36).padStart(3, '0');
+}
+
+function attachChild(child: Draft, parent: Draft, times: MergeTimes): void {
+  child.row = { ...child.row, parentId: parent.row.id, sourceId: parent.row.sourceId };
+  applyOriginalCoordinates(parent, child, times);
+}
+
+async function mergeRecords(
+  transaction: Database,
+  driver: SqlDriver,
+  records: ImportedWaypoint[],
+  times: MergeTimes,
+  createId: () => string,
+): Promise<MergeResult> {
+  const topLevelRecords = records.filter(({ kind }) => kind !== 'child');
+  const childRecords = records.filter(({ kind }) => kind === 'child');
+  const codes = new Set(topLevelRecords.map(({ code }) => code));
+  const parentCodes = new Set(childRecords.flatMap(getParentCodes));
+
+  const storedTopLevel = await loadTopLevelDrafts(transaction, [...codes, ...parentCodes]);
+  await yieldToEventLoop();
+  await loadLogs(
+    transaction,
+    storedTopLevel.filter(({ row }) => codes.has(row.code)),
+  );
+  const storedChildren = await loadChildDrafts(transaction, {
+    parentIds: storedTopLevel.filter(({ row }) => parentCodes.has(row.code)).map(({ row }) => row.id),
+    parentCodes: [...parentCodes],
+    orphanParentCodes: topLevelRecords.flatMap(getParentReferences),
+  });
+  await yieldToEventLoop();
+
+  const topLevelIndex = createIndex(storedTopLevel);
+  const childIndex = createIndex(storedChildren);
+  const mergedDrafts = new Set<Draft>();
+  function mergeIntoIndex(index: DraftIndex, imported: ImportedWaypoint, match: Draft | undefined): Draft {
+    const draft = match ?? createDraft(createId(), imported, times.now);
+    if (!match) addToIndex(index, draft);
+    mergeRecord(draft, imported, times);
+    mergedDrafts.add(draft);
+    return draft;
+  }
+
+  const orphans = storedChildren.filter(({ row }) => row.parentId === null);
+  for (const imported of topLevelRecords) {
+    const draft = mergeIntoIndex(topLevelIndex, imported, findTopLevelMatch(topLevelIndex, imported));
+    const references = getParentReferences(imported);
+    for (const orphan of orphans) {
+      if (references.includes(orphan.row.parentCode ?? '')) attachChild(orphan, draft, times);
+    }
+  }
+  const topLevelDrafts = [...mergedDrafts];
+  for (const imported of childRecords) {
+    const parent = findParent(topLevelIndex, imported);
+    const draft = mergeIntoIndex(childIndex, imported, findChildMatch(childIndex, imported, parent));
+    if (parent) attachChild(draft, parent, times);
+  }
+  await yieldToEventLoop();
+  await saveDrafts(driver, [...topLevelIndex.values(), ...childIndex.values()].flat());
+
+  const added = topLevelDrafts.filter(({ stored }) => !stored).length;
+  const caches = topLevelDrafts.filter(({ row }) => row.kind === 'cache');
+  return {
+    added,
+    updated: topLevelRecords.length - added,
+    childCount: childRecords.length,
+    waypointIds: topLevelDrafts.map(({ row }) => row.id),
+    cacheIds: caches.map(({ row }) => row.id),
+    changes: caches.flatMap(getCacheChanges),
+    positions: [...mergedDrafts].flatMap(
+      ({ row }) => toCoordinates(row.correctedLat ?? row.lat, row.correctedLon ?? row.lon) ?? [],
+    ),
+  };
+}
+
+/**
+ * Merges records from a GPX file or a live source into the database, in one transaction. Pass at most a few
+ * hundred at a time. The caller publishes the change, so that it can do so less often than it merges.
+ */
+export function mergeWaypoints(
+  context: Pick<ServiceContext, 'runTransaction' | 'platform'>,
+  records: ImportedWaypoint[],
+  options: MergeOptions,
+): Promise<MergeResult> {
+  return context.runTransaction(async (transaction, driver) => {
+    const now = new Date();
+    // A date in the future would keep every later import from updating the records.
+    const listedAt = options.listedAt && options.listedAt < now ? options.listedAt : now;
+    const createId = createIdGenerator(now, context.platform.createUuid());
+    const result = await mergeRecords(transaction, driver, records, { listedAt, now }, createId);
+    await options.onMerged?.(result, transaction, driver);
+    return result;
+  });
+}

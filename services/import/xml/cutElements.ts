@@ -1,0 +1,42 @@
+import { findTag, TAG_REST_PATTERN } from './markup';
+
+export class BrokenXmlError extends Error {
+  override name = 'BrokenXmlError';
+}
+
+export interface CutElement {
+  localName: string;
+  /** What follows the name in the start tag. */
+  attributeText: string;
+  /** Still escaped. */
+  content: string;
+}
+
+export function createCutPattern(localNames: readonly string[]): RegExp {
+  return new RegExp(`<((?:[\\w.-]+:)?(${localNames.join('|')}))(?=[\\s/>])(${TAG_REST_PATTERN})`, 'g');
+}
+
+/**
+ * Separates the outermost elements that pattern names from the rest of xml, which has no CDATA or comments.
+ * fast-xml-parser copies text one character at a time, so long text and long lists bypass it this way.
+ */
+export function cutElements(xml: string, pattern: RegExp): { elements: CutElement[]; remainder: string } {
+  const elements: CutElement[] = [];
+  let remainder = '';
+  let position = 0;
+  pattern.lastIndex = 0;
+  for (let match; (match = pattern.exec(xml));) {
+    const attributeText = match[3] ?? '';
+    let content = '';
+    remainder += xml.slice(position, match.index);
+    position = pattern.lastIndex;
+    if (!attributeText.endsWith('/>')) {
+      const contentEnd = findTag(xml, `</${match[1]}`, position);
+      if (contentEnd === -1) throw new BrokenXmlError(`element ${match[1]} has no end tag`);
+      content = xml.slice(position, contentEnd);
+      position = pattern.lastIndex = xml.indexOf('>', contentEnd) + 1 || xml.length;
+    }
+    elements.push({ localName: match[2] ?? '', attributeText, content });
+  }
+  return { elements, remainder: remainder + xml.slice(position) };
+}
