@@ -10,7 +10,7 @@ export const MAX_VIEWPORT_SHAPE_COUNT = 5000;
 export const POINT_CELL_PIXELS = 8;
 
 /** KML's own default is opaque white, which is invisible on most maps. In KML's aabbggrr notation. */
-export const DEFAULT_KML_COLOR = 'ffb0279c';
+export const DEFAULT_KML_COLOUR = 'ffb0279c';
 export const DEFAULT_FILL_OPACITY = 0.15;
 /** Paths and contours must stay readable under a polygon. */
 export const MAX_FILL_OPACITY = 0.5;
