@@ -1,4 +1,6 @@
-from pydantic import BaseModel, ConfigDict
+from typing import Annotated
+
+from pydantic import AfterValidator, BaseModel, ConfigDict, Field, SecretStr
 from pydantic.alias_generators import to_camel
 
 
@@ -12,3 +14,15 @@ class ApiModel(BaseModel):
         json_schema_serialization_defaults_required=True,
         hide_input_in_errors=True,
     )
+
+
+def reject_lone_surrogates(secret: SecretStr) -> SecretStr:
+    """pydantic makes this check for a constrained str, but not for a SecretStr."""
+    try:
+        secret.get_secret_value().encode()
+    except UnicodeEncodeError:
+        raise ValueError("must be valid Unicode") from None
+    return secret
+
+
+Password = Annotated[SecretStr, Field(max_length=200), AfterValidator(reject_lone_surrogates)]

@@ -49,11 +49,11 @@ async def consume_rate_limits(context: AppContext, *limits: RateLimit) -> None:
                         ),
                     },
                 )
-                .returning(RateLimitRow.request_count, RateLimitRow.expires_at - func.now())
+                .returning(RateLimitRow.request_count, RateLimitRow.expires_at, func.now())
             )
-            request_count, remaining_time = result.one()
+            request_count, expires_at, now = result.one()
             if request_count > limit.max_count:
-                wait_times.append(remaining_time)
+                wait_times.append(expires_at - now)
         if wait_times:
             retry_after_seconds = math.ceil(max(wait_times).total_seconds())
             raise ApiError(ErrorCode.RATE_LIMITED, retry_after_seconds=retry_after_seconds)

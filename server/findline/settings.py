@@ -36,7 +36,7 @@ def is_private_host(host: str) -> bool:
     try:
         return not ip_address(host).is_global
     except ValueError:
-        return host == "localhost" or host.endswith(".local")
+        return "." not in host or host.endswith(".local")
 
 
 def validate_url(url: str) -> str:

@@ -1,5 +1,6 @@
 from datetime import datetime
 from typing import Annotated
+from uuid import UUID
 
 from pydantic import AfterValidator, EmailStr, Field
 
@@ -26,4 +27,6 @@ class Session(ApiModel):
     session_token: str
     """The bearer token for every other route."""
     expires_at: datetime
+    user_id: UUID
+    """Changes when the account is deleted and created again."""
     email: str

@@ -25,12 +25,13 @@ async def create_session(context: AppContext, email: str) -> Session:
     session_id = uuid4()
     lifetime = timedelta(days=context.settings.session_lifetime_days)
     async with context.engine.begin() as database:
-        user_id = await database.scalar(
+        users = await database.execute(
             insert(UserRow)
             .values(id=uuid4(), email=email)
             .on_conflict_do_update(index_elements=[UserRow.email], set_={"email": email})
             .returning(UserRow.id)
         )
+        user_id = users.scalar_one()
         result = await database.execute(
             insert(SessionRow)
             .values(id=session_id, user_id=user_id, expires_at=func.now() + lifetime)
@@ -39,7 +40,7 @@ async def create_session(context: AppContext, email: str) -> Session:
         expires_at = result.scalar_one()
     claims = {"jti": str(session_id), "exp": expires_at}
     token = jwt.encode(claims, context.keyring.session_signing_key, ALGORITHM)
-    return Session(session_token=token, expires_at=expires_at, email=email)
+    return Session(session_token=token, expires_at=expires_at, user_id=user_id, email=email)
 
 
 async def delete_session(context: AppContext, session_id: UUID) -> None:

@@ -71,7 +71,7 @@ class Provider(Protocol):
         """Takes up to BATCH_SIZE codes, and omits those that the service does not know."""
 
     async def submit_log(self, connection: Connection, log: LogRequest) -> str:
-        """Returns the remote id. After a 5xx ApiError the log may exist; after a 4xx it does not."""
+        """Returns the remote id. After a 5xx ApiError the log may exist; after a 4xx, not."""
 
     async def find_log_ids(self, connection: Connection, log: LogContent) -> list[str]:
         """Returns the remote ids of the account's logs that have this content."""
@@ -79,7 +79,7 @@ class Provider(Protocol):
 
 @runtime_checkable
 class OAuthSignIn(Protocol):
-    async def start_authorization(self, callback_url: str) -> AuthorizationStart: ...
+    async def start_authorization(self) -> AuthorizationStart: ...
 
     async def finish_authorization(self, secrets: Credentials, grant: str) -> SignInResult:
         """grant is the callback's OAuth 2 code or OAuth 1 verifier."""

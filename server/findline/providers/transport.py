@@ -78,7 +78,7 @@ async def send_request(
 
 
 def parse_retry_after(response: httpx2.Response) -> int:
-    value = response.headers.get("x-rate-limit-reset") or response.headers.get("retry-after", "")
+    value = response.headers.get("x-rate-limit-reset") or response.headers.get("retry-after") or ""
     return max(1, int(value)) if value.isdecimal() else DEFAULT_RETRY_AFTER_SECONDS
 
 

@@ -67,9 +67,8 @@ async def start_oauth(
         raise ApiError(ErrorCode.INVALID_REQUEST, "returnUrl must be one of RETURN_URLS")
     await consume_connect_attempt(context, user_id)
 
-    callback_url = f"{context.settings.public_url}/sources/{definition.kind}/callback"
     async with limit_upstream_time(context.settings.upstream_timeout_seconds):
-        start = await provider.start_authorization(callback_url)
+        start = await provider.start_authorization()
     async with context.engine.begin() as database:
         await database.execute(
             insert(OAuthStateRow).values(

@@ -8,22 +8,21 @@ from findline.context import AppContext
 from findline.errors import ApiError, ErrorCode
 from findline.sources.connections import StoredConnection, open_connection
 from findline.sources.log_records import LogRecord, LogRecordStore
-from findline.sources.log_schemas import LogRequest
+from findline.sources.log_schemas import LogContent, LogReceipt, LogRequest
 
 IN_FLIGHT_RETRY_AFTER_SECONDS = 2
 
 
 async def deliver_log(
     context: AppContext, session_id: UUID, user_id: UUID, source_id: str, log: LogRequest
-) -> str:
-    """Returns the log's remote id."""
+) -> LogReceipt:
     store = LogRecordStore(context.engine, user_id, source_id, log)
     record = await store.load_record()
     if record is not None:
         if (record.source_id, record.content.cache_code) != (source_id, log.cache_code):
             raise ApiError(ErrorCode.INVALID_REQUEST, f"id {log.id} belongs to another cache's log")
         if record.remote_id is not None:
-            return record.remote_id
+            return build_receipt(log, record.remote_id, record.content)
 
     async with open_connection(context, session_id, source_id) as connection:
         # An earlier attempt can be checked only through the account that made it.
@@ -32,11 +31,17 @@ async def deliver_log(
         ):
             raise ApiError(ErrorCode.ACCOUNT_MISMATCH)
 
-        remote_id = await resolve_earlier_attempt(store, connection, record) if record else None
-        if remote_id is None:
+        if record and (remote_id := await resolve_earlier_attempt(store, connection, record)):
+            receipt = build_receipt(log, remote_id, record.content)
+        else:
             remote_id = await make_attempt(store, connection, record)
-    await store.mark_sent(remote_id)
-    return remote_id
+            receipt = build_receipt(log, remote_id, log.get_content())
+    await store.mark_sent(receipt.remote_id)
+    return receipt
+
+
+def build_receipt(log: LogRequest, remote_id: str, posted: LogContent) -> LogReceipt:
+    return LogReceipt(id=log.id, remote_id=remote_id, matches_request=posted == log.get_content())
 
 
 async def resolve_earlier_attempt(

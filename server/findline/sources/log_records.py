@@ -56,7 +56,7 @@ class LogRecordStore:
     async def claim_attempt(self, attempt_id: UUID, previous_attempt_id: UUID | None) -> bool:
         """Returns True for exactly one of the requests that saw the same previous_attempt_id."""
         values: dict[str, Any] = {
-            "payload": self.log.model_dump_json(include=set(LogContent.model_fields)),
+            "payload": self.log.get_content().model_dump_json(),
             "attempt_id": attempt_id,
             "is_in_flight": True,
             "lease_expires_at": func.now() + LEASE_DURATION,

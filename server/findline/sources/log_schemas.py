@@ -2,9 +2,9 @@ from datetime import UTC, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field, SecretStr
+from pydantic import AwareDatetime, Field
 
-from findline.api_model import ApiModel
+from findline.api_model import ApiModel, Password
 
 CACHE_CODE_PATTERN = "[A-Z0-9]{3,12}"
 
@@ -38,10 +38,15 @@ class LogRequest(LogContent):
     """The idempotency key: the same on every attempt at this log."""
     account_id: str = Field(min_length=1, max_length=200)
     """Source.account.id when the log was written."""
-    password: SecretStr | None = Field(default=None, max_length=200)
+    password: Password | None = None
     """The cache's log password, when it requires one."""
+
+    def get_content(self) -> LogContent:
+        return LogContent(**self.model_dump(include=set(LogContent.model_fields)))
 
 
 class LogReceipt(ApiModel):
     id: UUID
     remote_id: str
+    matches_request: bool
+    """False when an earlier attempt was posted, and this request's content differs from it."""

@@ -154,5 +154,4 @@ async def submit_log(
     Errors: logRefused, accountMismatch, logInProgress (a 429: repeat after Retry-After), and
     those of searchCaches.
     """
-    remote_id = await deliver_log(context, session_id, user_id, definition.id, body)
-    return LogReceipt(id=body.id, remote_id=remote_id)
+    return await deliver_log(context, session_id, user_id, definition.id, body)

@@ -3,9 +3,9 @@
 from enum import StrEnum
 from typing import Literal
 
-from pydantic import Field, SecretStr
+from pydantic import Field
 
-from findline.api_model import ApiModel
+from findline.api_model import ApiModel, Password
 
 
 class SourceKind(StrEnum):
@@ -71,7 +71,7 @@ class OAuthConnectRequest(ApiModel):
 class PasswordConnectRequest(ApiModel):
     method: Literal["password"]
     username: str = Field(min_length=1, max_length=200)
-    password: SecretStr = Field(min_length=1, max_length=200)
+    password: Password
 
 
 class AuthorizationRequired(ApiModel):

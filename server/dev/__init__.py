@@ -1,0 +1,1 @@
+"""Development tooling. The server itself never imports this package."""

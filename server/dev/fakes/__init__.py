@@ -1,0 +1,1 @@
+"""Fake listing services that speak each real protocol over HTTP."""

@@ -1,0 +1,30 @@
+"""Field types and conversions that all the providers' response models share."""
+
+from datetime import date
+from typing import Annotated
+
+from pydantic import BeforeValidator, Field
+
+
+def get_date_part(value: object) -> object:
+    return value[:10] if isinstance(value, str) else value
+
+
+# The services write a day as a timestamp in their own zone. Converting it could change the day.
+CalendarDay = Annotated[date, BeforeValidator(get_date_part)]
+Latitude = Annotated[float, Field(ge=-90, le=90)]
+Longitude = Annotated[float, Field(ge=-180, le=180)]
+Position = tuple[float, float] | tuple[None, None]
+
+UNKNOWN_POSITION = (None, None)
+
+
+def normalise_position(latitude: float | None, longitude: float | None) -> Position:
+    """The services write a hidden position as 0, 0."""
+    if latitude is None or longitude is None or latitude == longitude == 0:
+        return UNKNOWN_POSITION
+    return latitude, longitude
+
+
+def normalise_rating(rating: float | None) -> float | None:
+    return rating if rating is not None and 1 <= rating <= 5 else None

@@ -1,0 +1,1 @@
+"""Geocaching.com, through the Groundspeak API."""

@@ -1,0 +1,110 @@
+"""OAuth 2 with PKCE, and authorised requests to the Groundspeak API."""
+
+import time
+from typing import Any
+
+import httpx2
+from authlib.common.security import generate_token
+from authlib.integrations.httpx_client import OAuth2ClientAuth
+from authlib.oauth2.rfc6749.parameters import prepare_grant_uri
+from authlib.oauth2.rfc7636 import create_s256_code_challenge
+
+from findline.errors import ApiError, ErrorCode
+from findline.providers.gc_live.responses import ERROR, TOKEN
+from findline.providers.protocol import AuthorizationStart, Connection, Credentials
+from findline.providers.transport import (
+    parse_body,
+    parse_optional_body,
+    report_upstream_fault,
+    send_request,
+)
+from findline.settings import GcLiveSettings
+
+EXPIRY_LEEWAY_SECONDS = 60
+CODE_VERIFIER_LENGTH = 64
+
+
+def get_error_message(response: httpx2.Response) -> str | None:
+    body = parse_optional_body(response, ERROR)
+    return (body.error_message or body.error) if body else None
+
+
+class GcLiveClient:
+    """Uses Authlib's building blocks, because its OAuth2Client holds one user's token, and takes
+    this service's refusals for tokens."""
+
+    def __init__(
+        self, settings: GcLiveSettings, http_client: httpx2.AsyncClient, callback_url: str
+    ) -> None:
+        self._settings = settings
+        self._http_client = http_client
+        self._callback_url = callback_url
+        self._client_auth = OAuth2ClientAuth(
+            settings.client_id, settings.client_secret.get_secret_value(), "client_secret_post"
+        )
+
+    def build_authorization(self) -> AuthorizationStart:
+        state = generate_token()
+        code_verifier = generate_token(CODE_VERIFIER_LENGTH)
+        url = prepare_grant_uri(
+            self._settings.authorize_url,
+            self._settings.client_id,
+            response_type="code",
+            redirect_uri=self._callback_url,
+            scope="*",
+            state=state,
+            code_challenge=create_s256_code_challenge(code_verifier),
+            code_challenge_method="S256",
+        )
+        return AuthorizationStart(url, state, {"code_verifier": code_verifier})
+
+    async def exchange_code(self, code: str, code_verifier: str) -> Credentials:
+        form = {"grant_type": "authorization_code", "code": code, "code_verifier": code_verifier}
+        return await self._request_tokens(form, ErrorCode.AUTHORIZATION_EXPIRED)
+
+    async def call_api(
+        self, connection: Connection, method: str, path: str, **options: Any
+    ) -> httpx2.Response:
+        """Refreshes an expired access token first, and once more after a 401."""
+        if int(connection.credentials["expires_at"]) - EXPIRY_LEEWAY_SECONDS < time.time():
+            await connection.refresh_credentials(self._refresh_tokens)
+        response = await self.send_with_token(connection.credentials, method, path, **options)
+        if response.status_code == 401:
+            await connection.refresh_credentials(self._refresh_tokens)
+            response = await self.send_with_token(connection.credentials, method, path, **options)
+        if response.status_code == 401:
+            raise ApiError(ErrorCode.SOURCE_REVOKED)
+        return response
+
+    async def send_with_token(
+        self, credentials: Credentials, method: str, path: str, **options: Any
+    ) -> httpx2.Response:
+        headers = {"Authorization": f"bearer {credentials['access_token']}"}
+        url = self._settings.api_url + path
+        return await send_request(self._http_client, method, url, headers=headers, **options)
+
+    async def _refresh_tokens(self, credentials: Credentials) -> Credentials:
+        form = {"grant_type": "refresh_token", "refresh_token": credentials["refresh_token"]}
+        return credentials | await self._request_tokens(form, ErrorCode.SOURCE_REVOKED)
+
+    async def _request_tokens(
+        self, form: dict[str, str], invalid_grant_code: ErrorCode
+    ) -> Credentials:
+        response = await send_request(
+            self._http_client,
+            "POST",
+            self._settings.token_url,
+            # This service requires redirect_uri on a refresh too.
+            data=form | {"redirect_uri": self._callback_url},
+            auth=self._client_auth,
+        )
+        if not response.is_success:
+            if get_error_message(response) == "invalid_grant":
+                raise ApiError(invalid_grant_code)
+            raise report_upstream_fault(response, "token refused; check the GC_LIVE__ settings")
+        token = parse_body(response, TOKEN)
+        return {
+            "access_token": token.access_token,
+            "refresh_token": token.refresh_token,
+            "expires_at": str(int(time.time()) + token.expires_in),
+        }

@@ -1,0 +1,1 @@
+"""The data format and search of OKAPI, which Opencaching and Geocaching Australia share."""

@@ -1,0 +1,153 @@
+import base64
+import json
+
+import pytest
+
+from tests.support.user import GC_AUSTRALIA, GC_LIVE, RETURN_URL, get_error
+
+INVALID = (422, "invalidRequest")
+JSON_HEADERS = {"Content-Type": "application/json"}
+
+
+@pytest.fixture
+async def connected_user(user):
+    await user.connect_source(GC_AUSTRALIA)
+    return user
+
+
+def encode_cursor(values):
+    return base64.urlsafe_b64encode(json.dumps(values).encode()).decode()
+
+
+@pytest.mark.parametrize(
+    "body",
+    [
+        b"",
+        b"{",
+        b"[]",
+        b"\xff\xfe\xfa",
+        b"[" * 50_000,
+        b'{"email": 1}',
+        b'{"email": "no-at-sign"}',
+        b'{"email": "a@example.com\\r\\nBcc: b@example.com"}',
+        b'{"email": "a\\u0000@example.com"}',
+        b'{"email": "a\\ud800@example.com"}',
+    ],
+    ids=lambda body: repr(body[:30]),
+)
+async def test_malformed_code_request_is_refused(client, body):
+    assert get_error(await client.post("/auth/code", content=body, headers=JSON_HEADERS)) == INVALID
+
+
+@pytest.mark.parametrize(
+    "bbox",
+    [
+        "",
+        "1,2,3",
+        "a,b,c,d",
+        "nan,0,1,1",
+        "0,0,inf,1",
+        "0,2,1,1",
+        "1,0,1,1",
+        "0,0,181,1",
+        "180,0,-180,1",
+    ],
+)
+async def test_malformed_bbox_is_refused(connected_user, bbox):
+    assert get_error(await connected_user.search_caches(GC_AUSTRALIA, bbox)) == INVALID
+
+
+@pytest.mark.parametrize(
+    "cursor",
+    ["é", "abc", encode_cursor({"tile_index": 9}), encode_cursor({"quadrants": [4]})],
+)
+async def test_malformed_cursor_is_refused(connected_user, cursor):
+    assert get_error(await connected_user.search_caches(GC_AUSTRALIA, cursor=cursor)) == INVALID
+
+
+@pytest.mark.parametrize("codes", ["", "GA1|GA2", "../GA1", "GA1\n", ",".join(["GA1"] * 51)])
+async def test_malformed_codes_are_refused(connected_user, codes):
+    response = await connected_user.call_source("GET", GC_AUSTRALIA, "/caches/by-code", codes=codes)
+
+    assert get_error(response) == INVALID
+
+
+@pytest.mark.parametrize(
+    "changes",
+    [
+        {"id": "1"},
+        {"type": "archive"},
+        {"cacheCode": "GA1&x=1"},
+        {"loggedAt": "2025-05-02T14:30:00"},
+        {"loggedAt": "0001-01-01T00:00:00+14:00"},
+        {"text": "x" * 20_001},
+        {"text": "\ud800"},
+        {"password": "\ud800"},
+    ],
+    ids=lambda changes: ascii(changes)[:40],
+)
+async def test_malformed_log_is_refused(connected_user, changes):
+    log = connected_user.build_log(GC_AUSTRALIA, **changes)
+
+    response = await connected_user.client.post(
+        "/sources/gcAustralia/logs",
+        content=json.dumps(log),
+        headers=JSON_HEADERS
+        | {"Authorization": f"Bearer {connected_user.session['sessionToken']}"},
+    )
+
+    assert get_error(response) == INVALID
+
+
+async def test_null_character_in_a_log_does_not_break_its_record(connected_user):
+    log = connected_user.build_log(GC_AUSTRALIA, text="a\x00b")
+    await connected_user.submit_log(GC_AUSTRALIA, log)
+
+    assert (await connected_user.submit_log(GC_AUSTRALIA, log)).json()["matchesRequest"] is True
+
+
+@pytest.mark.parametrize("source_id", ["unknown", "openCaching", "openCaching:cz", "gcLive:de"])
+async def test_unknown_source_is_refused(user, source_id):
+    assert get_error(await user.call_source("DELETE", source_id)) == INVALID
+
+
+@pytest.mark.parametrize(
+    ("source_id", "body"),
+    [
+        (GC_LIVE, {"method": "password", "username": "a", "password": "b"}),
+        (GC_AUSTRALIA, {"method": "oauth", "returnUrl": RETURN_URL}),
+        (GC_AUSTRALIA, {"method": "other"}),
+    ],
+)
+async def test_wrong_connect_method_is_refused(user, source_id, body):
+    assert get_error(await user.call_source("POST", source_id, "/connect", body)) == INVALID
+
+
+async def test_malformed_bearer_token_is_refused(client):
+    response = await client.get("/sources", headers={b"Authorization": b"Bearer \xe9.\xff.a"})
+
+    assert get_error(response) == (401, "sessionExpired")
+
+
+async def test_oversized_body_is_refused(client):
+    response = await client.post("/auth/code", json={"email": "a" * 300_000})
+
+    assert get_error(response) == (413, "requestTooLarge")
+
+
+async def test_oversized_body_without_a_length_is_refused(client):
+    async def generate_chunks():
+        for _ in range(300):
+            yield b" " * 1000
+
+    response = await client.post("/auth/code", content=generate_chunks(), headers=JSON_HEADERS)
+
+    assert get_error(response) == (413, "requestTooLarge")
+
+
+async def test_unknown_path_has_the_error_shape(client):
+    assert get_error(await client.get("/unknown")) == (404, "notFound")
+
+
+async def test_wrong_method_has_the_error_shape(client):
+    assert get_error(await client.put("/health")) == (405, "methodNotAllowed")
