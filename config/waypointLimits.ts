@@ -5,3 +5,8 @@ export const MAX_SEARCH_WORD_COUNT = 50;
 
 /** Applies to the names of lists and saved filters. */
 export const MAX_NAME_LENGTH = 80;
+
+export const SEARCH_DEBOUNCE_MS = 200;
+
+/** Beyond this distance from where the list was sorted, it offers to sort again. */
+export const SORT_ORIGIN_TOLERANCE_M = 50;
