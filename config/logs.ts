@@ -3,3 +3,4 @@ export const RETRY_DELAYS_MS = [1, 5, 30].map((minutes) => minutes * 60_000);
 export const MAX_LOG_TEXT_LENGTH = 20_000;
 export const MAX_LOG_PASSWORD_LENGTH = 200;
 export const LOG_PAGE_SIZE = 200;
+export const MAX_TEMPLATE_NAME_LENGTH = 60;

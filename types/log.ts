@@ -19,9 +19,11 @@ export interface LogFormValues {
 }
 
 /** The tabs of the Logs screen. */
-export const LOG_GROUP_STATUSES = {
+export const LOG_GROUPS = ['toSend', 'sent', 'local'] as const;
+export type LogGroup = (typeof LOG_GROUPS)[number];
+
+export const LOG_GROUP_STATUSES: Record<LogGroup, LogStatus[]> = {
   toSend: ['pending', 'failed'],
   sent: ['sent'],
   local: ['local'],
-} as const satisfies Record<string, readonly LogStatus[]>;
-export type LogGroup = keyof typeof LOG_GROUP_STATUSES;
+};

@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNull, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNull, or, type SQL } from 'drizzle-orm';
 
 import type { Database } from '../../database/connection';
 import { logs } from '../../database/schema/logs';
@@ -6,7 +6,7 @@ import type { LogGroup } from '../../types/log';
 import { updateLog } from './logAttempts';
 import { type LogEntry, listLogEntries, matchLogGroup, matchLogIds } from './logQueries';
 import { endFailurePause } from './queuePause';
-import { findMissingFields, getPendingColumns, isSendable } from './sendRules';
+import { findMissingFields, getPendingColumns, isSendable, isWaitingForAccount } from './sendRules';
 import { countAllFinds, fillTemplate } from './templateText';
 
 /** A group stands for Send all, which skips exported logs and those that need a review. */
@@ -23,7 +23,10 @@ export interface SendResult {
 
 function matchSelection(selection: LogSelection): SQL | undefined {
   if ('logIds' in selection) return matchLogIds(selection.logIds);
-  return and(matchLogGroup(selection.group), isNull(logs.exportedAt), eq(logs.requiresReview, false));
+  return and(
+    matchLogGroup(selection.group),
+    or(eq(logs.status, 'pending'), and(isNull(logs.exportedAt), eq(logs.requiresReview, false))),
+  );
 }
 
 export async function planSend(
@@ -31,18 +34,20 @@ export async function planSend(
   selection: LogSelection,
 ): Promise<{ entries: LogEntry[]; result: SendResult }> {
   const selected = await listLogEntries(database, matchSelection(selection));
-  const pending = selected.filter(({ log }) => log.status === 'pending');
-  const unsent = selected.filter(({ log }) => log.status === 'local' || log.status === 'failed');
-  const sendable = unsent.filter(isSendable);
-  const complete = sendable.filter(
-    (entry) => findMissingFields(entry.log, entry.requiresPassword).length === 0,
+  const unsent = selected.filter(({ log }) => log.status !== 'sent');
+  const connected = unsent.filter((entry) =>
+    entry.log.status === 'pending' ? !isWaitingForAccount(entry) : isSendable(entry),
+  );
+  const entries = connected.filter(
+    ({ log, requiresPassword }) =>
+      log.status === 'pending' || findMissingFields(log, requiresPassword).length === 0,
   );
   return {
-    entries: [...pending, ...complete],
+    entries,
     result: {
-      queuedCount: pending.length + complete.length,
-      incompleteCount: sendable.length - complete.length,
-      unconnectedCount: unsent.length - sendable.length,
+      queuedCount: entries.length,
+      incompleteCount: connected.length - entries.length,
+      unconnectedCount: unsent.length - connected.length,
     },
   };
 }

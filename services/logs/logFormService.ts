@@ -1,4 +1,5 @@
 import { eq } from 'drizzle-orm';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import type { Database } from '../../database/connection';
 import { type Log, logs, unsavedLogForms } from '../../database/schema/logs';
@@ -28,8 +29,8 @@ export interface LogForm extends LogSubject {
 export interface LogFormService {
   /** Without logId, it continues the cache's one-tap draft if there is one. */
   open(waypointId: string, logId?: string): Promise<LogForm>;
+  /** Stores values until the next save, or forgets them when they hold nothing to keep. */
   storeUnsaved(form: LogForm, values: LogFormValues): Promise<void>;
-  discardUnsaved(form: LogForm): Promise<void>;
   save(form: LogForm, values: LogFormValues, options?: { isDraft?: boolean }): Promise<LogStatus>;
 }
 
@@ -52,6 +53,11 @@ function getSavedValues(log: Log | undefined, isFound: boolean): LogFormValues {
     favourite: log?.favourite ?? false,
     password: log?.password ?? '',
   };
+}
+
+/** A new log with nothing typed is not kept, because its date would be out of date at the next visit. */
+function hasUnsavedInput({ log, savedValues }: LogForm, values: LogFormValues): boolean {
+  return log ? !shallow(values, savedValues) : values.text !== '' || values.password !== '';
 }
 
 /** A Did not find from an earlier day is another visit. */
@@ -121,13 +127,12 @@ export function createLogFormService(context: ServiceContext): LogFormService {
     },
 
     async storeUnsaved(form, formValues) {
+      if (!hasUnsavedInput(form, formValues)) return deleteUnsavedForm(database, form.storageKey);
       await database
         .insert(unsavedLogForms)
         .values({ key: form.storageKey, waypointId: form.waypoint.id, formValues })
         .onConflictDoUpdate({ target: unsavedLogForms.key, set: { formValues } });
     },
-
-    discardUnsaved: (form) => deleteUnsavedForm(database, form.storageKey),
 
     async save(form, values, { isDraft = false } = {}) {
       const status = await context.runTransaction((transaction) =>

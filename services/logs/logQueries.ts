@@ -66,6 +66,11 @@ export function listLogEntries(
     .limit(limit);
 }
 
+export async function listLogIds(database: Database, condition: SQL | undefined): Promise<string[]> {
+  const rows = await database.select({ id: logs.id }).from(logs).where(condition);
+  return rows.map(({ id }) => id);
+}
+
 /** Newest first. */
 export function listLogsOfWaypoint(database: Database, waypointId: string): Promise<Log[]> {
   return database

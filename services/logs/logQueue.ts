@@ -1,4 +1,4 @@
-import { Mutex } from 'async-mutex';
+import { E_CANCELED, Mutex } from 'async-mutex';
 
 import { reportError } from '../errors';
 import type { ServiceContext } from '../ServiceContext';
@@ -87,7 +87,7 @@ export function createLogQueue(context: ServiceContext): LogQueue {
         await mutex.runExclusive(runStep);
       }
     } catch (error) {
-      reportError(error);
+      if (error !== E_CANCELED) reportError(error);
     }
     activeDrain = null;
   }
@@ -111,6 +111,7 @@ export function createLogQueue(context: ServiceContext): LogQueue {
     return async () => {
       unsubscribeCallbacks.forEach((unsubscribe) => unsubscribe());
       stopController.abort();
+      mutex.cancel();
       await activeDrain;
       clearTimeout(pauseTimer);
     };

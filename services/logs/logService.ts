@@ -1,7 +1,8 @@
-import { and, eq, ne } from 'drizzle-orm';
+import { and, eq, isNull, ne } from 'drizzle-orm';
 
 import { type Log, logs } from '../../database/schema/logs';
 import { t } from '../../locales/i18n';
+import type { WaypointFilter } from '../../types/filter';
 import type { LogGroup, LogStatus, LogType } from '../../types/log';
 import { createLogTime, getLogDay } from '../../utils/logTime';
 import { UserFacingError } from '../errors';
@@ -12,12 +13,14 @@ import {
   countLogsByStatus,
   getLogSubject,
   listLogEntries,
+  listLogIds,
   listLogsOfWaypoint,
   type LogEntry,
   matchLogGroup,
   matchLogIds,
 } from './logQueries';
 import { createLogQueue, type LogQueue } from './logQueue';
+import { findNextTarget, type NextTarget } from './nextTarget';
 import { getRemainingPauseMs } from './queuePause';
 import { LOCAL_COLUMNS } from './sendRules';
 import { updateWaypointFlags } from './waypointFlags';
@@ -33,6 +36,8 @@ export interface QuickLogResult {
 export interface LogService extends LogQueue {
   list(group: LogGroup, limit: number): Promise<LogEntry[]>;
   listIds(group: LogGroup): Promise<string[]>;
+  /** Returns the local logs that have no text. */
+  listDraftIds(): Promise<string[]>;
   listByIds(logIds: string[]): Promise<LogEntry[]>;
   listForWaypoint(waypointId: string): Promise<Log[]>;
   countByStatus(): Promise<Record<LogStatus, number>>;
@@ -41,6 +46,7 @@ export interface LogService extends LogQueue {
   getNextAttemptTime(): Promise<Date | null>;
   /** Stores a local draft with no text. */
   logQuickly(waypointId: string, type: Exclude<LogType, 'note'>): Promise<QuickLogResult>;
+  findNextTarget(waypointId: string, filter: WaypointFilter): Promise<NextTarget | null>;
   /** Returns what send would do, and changes nothing. */
   previewSend(selection: LogSelection): Promise<SendResult>;
   send(selection: LogSelection): Promise<SendResult>;
@@ -64,15 +70,13 @@ export function createLogService(context: ServiceContext): LogService {
   return {
     ...queue,
     list: (group, limit) => listLogEntries(database, matchLogGroup(group), limit),
+    listIds: (group) => listLogIds(database, matchLogGroup(group)),
+    listDraftIds: () =>
+      listLogIds(database, and(matchLogGroup('local'), eq(logs.text, ''), isNull(logs.exportedAt))),
     listByIds: (logIds) => listLogEntries(database, matchLogIds(logIds)),
     listForWaypoint: (waypointId) => listLogsOfWaypoint(database, waypointId),
     countByStatus: () => countLogsByStatus(database),
     countPending: () => database.$count(logs, eq(logs.status, 'pending')),
-
-    async listIds(group) {
-      const rows = await database.select({ id: logs.id }).from(logs).where(matchLogGroup(group));
-      return rows.map(({ id }) => id);
-    },
 
     async getNextAttemptTime() {
       const remainingMs = await runTransaction(getRemainingPauseMs);
@@ -96,6 +100,8 @@ export function createLogService(context: ServiceContext): LogService {
       changes.publish('logs', 'waypoints', 'lists');
       return result;
     },
+
+    findNextTarget: (waypointId, filter) => findNextTarget(context, waypointId, filter),
 
     previewSend: async (selection) => (await planSend(database, selection)).result,
 

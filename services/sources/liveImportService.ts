@@ -1,7 +1,8 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 
 import { CODE_BATCH_SIZE } from '../../config/backend';
 import { SOURCE_NAMES } from '../../config/sourceNames';
+import { jobs } from '../../database/schema/jobs';
 import type { Source } from '../../database/schema/sources';
 import { waypoints } from '../../database/schema/waypoints';
 import { t } from '../../locales/i18n';
@@ -18,11 +19,19 @@ import { allowsLiveImport, listSources } from './sourceStore';
 /** The server refuses a whole batch for one code that does not match. */
 const CACHE_CODE_PATTERN = /^[A-Z0-9]{3,12}$/;
 
+export interface DownloadOutcome {
+  added: number;
+  updated: number;
+  /** The first job's error, as text for the user. */
+  problem: string | null;
+}
+
 /** Each call starts one job for each connected source, and the jobs run at the same time. */
 export interface LiveImportService {
   loadArea(bounds: BoundingBox): Promise<EnqueuedJob[]>;
   /** Reloads the stored caches of selection. */
   refresh(selection: WaypointSelection): Promise<EnqueuedJob[]>;
+  waitForOutcome(enqueuedJobs: EnqueuedJob[]): Promise<DownloadOutcome>;
 }
 
 async function downloadArea(context: ServiceContext, source: Source, bounds: BoundingBox, job: RunningJob) {
@@ -98,9 +107,31 @@ export function createLiveImportService(context: ServiceContext): LiveImportServ
 
     async refresh(selection) {
       const sources = await getImportSources();
-      const jobs = (await Promise.all(sources.map((source) => enqueueRefresh(source, selection)))).flat();
-      if (jobs.length === 0) throw new UserFacingError(t('accounts.liveImport.nothingToRefresh'));
-      return jobs;
+      const enqueuedJobs = (
+        await Promise.all(sources.map((source) => enqueueRefresh(source, selection)))
+      ).flat();
+      if (enqueuedJobs.length === 0) throw new UserFacingError(t('accounts.liveImport.nothingToRefresh'));
+      return enqueuedJobs;
+    },
+
+    async waitForOutcome(enqueuedJobs) {
+      await Promise.all(enqueuedJobs.map((job) => job.finished));
+      const rows = await database
+        .select()
+        .from(jobs)
+        .where(
+          inArray(
+            jobs.id,
+            enqueuedJobs.map((job) => job.id),
+          ),
+        );
+      const { title, error = null } = rows.find((row) => row.error !== null) ?? {};
+      const isSharedError = rows.every((row) => row.error === error);
+      return {
+        added: rows.reduce((total, row) => total + row.added, 0),
+        updated: rows.reduce((total, row) => total + row.updated, 0),
+        problem: isSharedError ? error : t('accounts.liveImport.failed', { title, error }),
+      };
     },
   };
 }

@@ -1,0 +1,107 @@
+import { formatDistanceToNowStrict } from 'date-fns/formatDistanceToNowStrict';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SOURCE_NAMES } from '../../config/sourceNames';
+import type { Source } from '../../database/schema/sources';
+import { useSourceConnection } from '../../hooks/sources/useSourceConnection';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { spacing } from '../../style/theme';
+import { Badge } from '../ui/Badge';
+import { Button, type ButtonProps } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
+import { Card } from '../ui/Card';
+import { Row } from '../ui/Row';
+import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
+import { CredentialsForm } from './CredentialsForm';
+import { getSourceTone } from './sourceTones';
+
+interface SourceCardProps {
+  source: Source;
+  isSessionExpired: boolean;
+}
+
+export function SourceCard({ source, isSessionExpired }: SourceCardProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const connection = useSourceConnection(source);
+  const [isFormOpen, setIsFormOpen] = useState(false);
+  const name = SOURCE_NAMES[source.id];
+  const { status, accountName, lastSync, isAvailable } = source;
+  const hasAccount = status !== 'notConnected';
+
+  function connectSource(): void {
+    if (isSessionExpired) navigation.push('SignIn');
+    else if (source.connectMethod === 'password') setIsFormOpen(true);
+    else connection.connectInBrowser();
+  }
+
+  function getSubtitle(): string | null {
+    if (!isAvailable) return t('accounts.unavailableHint');
+    if (!hasAccount) return t('accounts.statuses.notConnected');
+    if (status === 'error') return t(isSessionExpired ? 'accounts.session.expired' : 'accounts.revoked');
+    const time = lastSync && formatDistanceToNowStrict(lastSync, { addSuffix: true });
+    return time ? t('accounts.synced', { account: accountName, time }) : accountName;
+  }
+
+  function renderBadge(): ReactElement | null {
+    if (!isAvailable) return <Badge title={t('accounts.statuses.unavailable')} />;
+    if (!hasAccount) return null;
+    return (
+      <Badge title={t(`accounts.statuses.${status}`)} tone={status === 'error' ? 'danger' : 'success'} />
+    );
+  }
+
+  const canConnect = isAvailable && status !== 'connected';
+  const connectButton: ButtonProps = {
+    title: t('accounts.connect'),
+    label: t('accounts.connectLabel', { source: name }),
+    isCompact: true,
+    isLoading: connection.isConnecting,
+    onPress: connectSource,
+  };
+
+  return (
+    <Card>
+      <Row
+        icon="public"
+        tone={isAvailable ? getSourceTone(source.id) : 'neutral'}
+        title={name}
+        subtitle={getSubtitle()}
+        accessory={renderBadge()}
+        trailing={canConnect && !hasAccount && <Button {...connectButton} variant="text" />}
+      />
+      {canConnect && connection.problem && (
+        <Text role="alert" variant="subhead" colour="dangerText" style={styles.block}>
+          {connection.problem}
+        </Text>
+      )}
+      {hasAccount && (
+        <View style={styles.block}>
+          <ButtonRow>
+            {canConnect && <Button {...connectButton} />}
+            {!isSessionExpired && (
+              <Button
+                title={t('accounts.disconnect')}
+                label={t('accounts.disconnectLabel', { source: name })}
+                variant="secondary"
+                isCompact
+                isLoading={connection.isDisconnecting}
+                onPress={connection.disconnect}
+              />
+            )}
+          </ButtonRow>
+        </View>
+      )}
+      <Sheet isOpen={isFormOpen} onClose={() => setIsFormOpen(false)} title={name} isPadded>
+        <CredentialsForm sourceId={source.id} onConnected={() => setIsFormOpen(false)} />
+      </Sheet>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  block: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+});

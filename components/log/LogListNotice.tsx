@@ -1,0 +1,46 @@
+import { format } from 'date-fns/format';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { LogListing } from '../../hooks/logs/useLogQueries';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { isWaitingForAccount } from '../../services/logs/sendRules';
+import { Banner } from '../ui/Banner';
+
+interface LogListNoticeProps {
+  listing: LogListing;
+  onWriteDrafts: () => void;
+}
+
+/** Says why logs are not going out, or that drafts need a text. */
+export function LogListNotice({ listing, onWriteDrafts }: LogListNoticeProps): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const isOnline = useIsOnline();
+  const { entries, draftIds, nextAttemptTime } = listing;
+
+  if (draftIds.length > 0) {
+    return (
+      <Banner
+        icon="edit-note"
+        tone="primary"
+        message={t('logs.notices.drafts', { count: draftIds.length })}
+        action={{ title: t('logs.notices.writeDrafts'), onPress: onWriteDrafts }}
+      />
+    );
+  }
+  if (!entries.some(({ log }) => log.status === 'pending')) return null;
+  if (!isOnline) return <Banner icon="cloud-off" message={t('logs.notices.offline')} />;
+  if (entries.some(isWaitingForAccount)) {
+    const action = { title: t('logs.actions.accounts'), onPress: () => navigation.open('Accounts') };
+    return <Banner icon="link-off" message={t('logs.notices.needsAccount')} action={action} />;
+  }
+  if (!nextAttemptTime) return null;
+  return (
+    <Banner
+      icon="schedule"
+      message={t('logs.notices.nextAttempt', { time: format(nextAttemptTime, 'HH:mm') })}
+    />
+  );
+}

@@ -1,0 +1,14 @@
+import { create } from 'zustand';
+
+import type { NextTarget } from '../services/logs/nextTarget';
+
+export interface NextTargetOfferState extends NextTarget {
+  /** The offer applies while this waypoint is the target. */
+  loggedWaypointId: string;
+}
+
+export const useNextTargetStore = create<{ offer: NextTargetOfferState | null }>(() => ({ offer: null }));
+
+export function setNextTargetOffer(offer: NextTargetOfferState | null): void {
+  useNextTargetStore.setState({ offer });
+}

@@ -1,0 +1,45 @@
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { useTranslation } from 'react-i18next';
+
+import { useFilterStore } from '../../contexts/filterStore';
+import { setNextTargetOffer } from '../../contexts/nextTargetStore';
+import { showError, showMessage } from '../../contexts/snackbarStore';
+import { reportError } from '../../services/errors';
+import type { LogType } from '../../types/log';
+import { useAppNavigation } from '../useAppNavigation';
+import { useServices } from '../useServices';
+
+type QuickLogType = Exclude<LogType, 'note'>;
+
+/** Returns the function that stores a one-tap draft and offers the next target. */
+export function useQuickLog(waypointId: string): (type: QuickLogType) => void {
+  const { t } = useTranslation();
+  const { logs } = useServices();
+  const navigation = useAppNavigation();
+
+  async function undoLog(logId: string): Promise<void> {
+    await logs.remove([logId]);
+    setNextTargetOffer(null);
+    showMessage(t('logs.quick.undone'));
+  }
+
+  async function logQuickly(type: QuickLogType): Promise<void> {
+    const { logId, isNew } = await logs.logQuickly(waypointId, type);
+    if (isNew) {
+      notificationAsync(NotificationFeedbackType.Success).catch(reportError);
+      showMessage(t(`logs.quick.${type}`), {
+        title: t('common.actions.undo'),
+        onPress: () => undoLog(logId).catch(showError),
+      });
+    } else {
+      showMessage(t('logs.quick.duplicate'), {
+        title: t('common.actions.edit'),
+        onPress: () => navigation.push('LogVisit', { waypointId, logId }),
+      });
+    }
+    const nextTarget = await logs.findNextTarget(waypointId, useFilterStore.getState().filter);
+    setNextTargetOffer(nextTarget && { ...nextTarget, loggedWaypointId: waypointId });
+  }
+
+  return (type) => void logQuickly(type).catch(showError);
+}
