@@ -27,3 +27,5 @@ export const CLUSTER_IMAGE = { radius: 21, digitWidth: 8 } as const;
 /** The view until the map has a position, an import or a stored camera to show. */
 export const WORLD_CAMERA = { center: { lat: 35, lon: 0 }, zoom: 1.5 } as const;
 export const SEARCH_RESULT_COUNT = 4;
+/** A new target is shown together with the user's position up to this distance, and alone beyond it. */
+export const MAX_TARGET_FIT_DISTANCE_M = 20_000;

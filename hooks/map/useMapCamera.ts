@@ -34,7 +34,10 @@ export interface CameraControls {
 }
 
 /** Restores, moves and stores the camera of the map behind mapRef, and publishes its viewport to mapStore. */
-export function useMapCamera(mapRef: RefObject<MapViewHandle | null>, insets: MapInsets): CameraControls {
+export function useMapCamera(
+  mapRef: RefObject<MapViewHandle | null>,
+  getInsets: () => MapInsets,
+): CameraControls {
   const services = useServices();
   const { width, height } = useSafeAreaFrame();
   const cameraRef = useRef<MapCamera>(WORLD_CAMERA);
@@ -90,11 +93,12 @@ export function useMapCamera(mapRef: RefObject<MapViewHandle | null>, insets: Ma
   return {
     getCamera: () => cameraRef.current,
     isGestureActive: () => Date.now() - lastGestureAtRef.current < GESTURE_END_MS,
-    isUncovered: (coordinates) => isPinUncovered(coordinates, cameraRef.current, { width, height }, insets),
+    isUncovered: (coordinates) =>
+      isPinUncovered(coordinates, cameraRef.current, { width, height }, getInsets()),
     centerOn: (coordinates, minZoom = 0) =>
-      moveCamera(getCenteredCamera(coordinates, Math.max(minZoom, cameraRef.current.zoom), insets)),
+      moveCamera(getCenteredCamera(coordinates, Math.max(minZoom, cameraRef.current.zoom), getInsets())),
     fitBounds: (bounds, zoomRange) =>
-      moveCamera(getFittedCamera(bounds, { width, height }, insets, zoomRange)),
+      moveCamera(getFittedCamera(bounds, { width, height }, getInsets(), zoomRange)),
 
     handleCameraChange(camera, isGesture) {
       if (isGesture) lastGestureAtRef.current = Date.now();

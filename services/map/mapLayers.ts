@@ -8,7 +8,7 @@ import { HEADING_IMAGE_NAME } from './pinImageNames';
 const { primary, targetLine, surface: outline } = LIGHT_COLOURS;
 
 const IS_POINT = ['==', ['geometry-type'], 'Point'] as const;
-const IS_POLYGON = ['match', ['geometry-type'], ['Polygon', 'MultiPolygon'], true, false] as const;
+const IS_POLYGON = ['==', ['geometry-type'], 'Polygon'] as const;
 
 /** Draws every symbol, in the order of the source. */
 const UNCULLED_SYMBOLS = {

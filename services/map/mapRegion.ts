@@ -1,6 +1,13 @@
 import { CLUSTER_CELL_POINTS } from '../../config/map';
+import type { BoundingBox } from '../../types/geo';
 import type { MapCamera, MapRegion, MapSize } from '../../types/map';
-import { getLongitudeSpan, getMetresPerPoint, getVisibleBounds, WORLD_POINTS } from './mercator';
+import {
+  getLongitudeSpan,
+  getMetresPerPoint,
+  getVisibleBounds,
+  unprojectLatitude,
+  WORLD_POINTS,
+} from './mercator';
 import { getGridPosition, getQuadkeySpan, QUADKEY_LEVEL, spreadBits } from './quadkey';
 
 /** Pins this far outside the screen are loaded, so that a short pan shows no empty edge. */
@@ -41,4 +48,21 @@ export function listCellKeys({ level, firstColumn, columnCount, firstRow, rowCou
   );
   const rowKeys = Array.from({ length: rowCount }, (_, index) => 2 * spreadBits(firstRow + index));
   return rowKeys.flatMap((rowKey) => columnKeys.map((columnKey) => (rowKey + columnKey) * span));
+}
+
+export function getRegionBounds({
+  level,
+  firstColumn,
+  columnCount,
+  firstRow,
+  rowCount,
+}: MapRegion): BoundingBox {
+  const gridSize = 2 ** level;
+  const east = ((firstColumn + columnCount) / gridSize) * 360 - 180;
+  return {
+    south: unprojectLatitude((firstRow + rowCount) / gridSize),
+    west: (firstColumn / gridSize) * 360 - 180,
+    north: unprojectLatitude(firstRow / gridSize),
+    east: east > 180 ? east - 360 : east,
+  };
 }

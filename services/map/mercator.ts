@@ -26,7 +26,7 @@ export function projectLatitude(lat: number): number {
   return 0.5 - Math.asinh(Math.tan(radians)) / (2 * Math.PI);
 }
 
-function unprojectLatitude(y: number): number {
+export function unprojectLatitude(y: number): number {
   return toDegrees(Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)));
 }
 

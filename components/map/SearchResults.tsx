@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { MapSearch } from '../../hooks/map/useMapSearch';
+import { useSearchResults } from '../../hooks/map/useSearchResults';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { formatCoordinates } from '../../utils/coordinates';
+import { DividedList } from '../ui/DividedList';
+import { Row } from '../ui/Row';
+import { MapCard } from './MapCard';
+import { MapWaypointRow } from './MapWaypointRow';
+
+interface SearchResultsProps {
+  search: MapSearch;
+}
+
+export function SearchResults({ search }: SearchResultsProps): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const matches = useSearchResults()?.waypoints;
+  const { coordinates } = search;
+
+  if (coordinates) {
+    return (
+      <MapCard>
+        <DividedList>
+          <Row
+            icon="place"
+            title={t('map.search.goTo')}
+            subtitle={formatCoordinates(coordinates)}
+            onPress={search.submit}
+          />
+          <Row
+            icon="add-location-alt"
+            title={t('map.search.addWaypoint')}
+            onPress={() => {
+              search.submit();
+              navigation.push('WaypointEdit', { coordinates });
+            }}
+          />
+        </DividedList>
+      </MapCard>
+    );
+  }
+
+  if (!matches) return null;
+  return (
+    <MapCard>
+      <DividedList>
+        {matches.length === 0 && (
+          <Row
+            icon="search-off"
+            tone="neutral"
+            title={t('map.search.noMatches')}
+            subtitle={t('map.search.noMatchesHint')}
+          />
+        )}
+        {matches.map((waypoint) => (
+          <MapWaypointRow key={waypoint.id} waypoint={waypoint} onPress={search.showWaypoint} />
+        ))}
+        {matches.length > 1 && (
+          <Row icon="zoom-out-map" title={t('map.search.showAll')} onPress={search.submit} />
+        )}
+      </DividedList>
+    </MapCard>
+  );
+}

@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ARRIVAL_RADIUS_M } from '../../config/map';
+import type { Waypoint } from '../../database/schema/waypoints';
+import { usePosition } from '../../hooks/location/usePosition';
+import { useSettings } from '../../hooks/useSettings';
+import { getDisplayCoordinates, getDisplayName } from '../../services/waypoints/derivedColumns';
+import { spacing } from '../../style/theme';
+import { formatDistance } from '../../utils/formatting';
+import { getBearing, getDistanceM } from '../../utils/geodesy';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { TargetArrow } from './TargetArrow';
+
+interface TargetSummaryProps {
+  target: Waypoint;
+  onPress: () => void;
+}
+
+/** The part of the guidance card that changes with each fix. */
+export function TargetSummary({ target, onPress }: TargetSummaryProps): ReactElement {
+  const { t } = useTranslation();
+  const { units } = useSettings();
+  const position = usePosition();
+  const coordinates = getDisplayCoordinates(target);
+  const distanceM = position && coordinates && getDistanceM(position, coordinates);
+  const hasArrived = distanceM !== null && distanceM <= ARRIVAL_RADIUS_M;
+  const { difficulty, terrain, size } = target;
+
+  const facts = [
+    hasArrived && t('map.target.arrived'),
+    !coordinates && t('map.target.noCoordinates'),
+    difficulty !== null && terrain !== null
+      ? t('map.target.rating', { difficulty, terrain })
+      : t(`common.types.${target.typeImage}`),
+    size && size !== 'unknown' && t(`common.sizes.${size}`),
+    position &&
+      coordinates &&
+      t('map.target.accuracy', { distance: formatDistance(position.accuracyM, units) }),
+  ];
+
+  return (
+    <Touchable accessibilityHint={t('map.target.openHint')} onPress={onPress} style={styles.summary}>
+      <TargetArrow
+        bearing={position && coordinates && getBearing(position, coordinates)}
+        hasArrived={hasArrived}
+      />
+      <View style={styles.text}>
+        <Text weight="500" numberOfLines={2}>
+          {getDisplayName(target)}
+        </Text>
+        <Text variant="subhead" colour="textMuted">
+          {facts.filter(Boolean).join(' · ')}
+        </Text>
+      </View>
+      <Text
+        variant="title"
+        colour={hasArrived ? 'successText' : 'link'}
+        maxFontSizeMultiplier={1.4}
+        style={styles.distance}
+      >
+        {formatDistance(distanceM, units)}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1 },
+  distance: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,50 @@
+import { expect } from '@playwright/test';
+
+import { PIN_IMAGE } from '../../../config/map';
+
+/** Returns the features that the app has given to a source of the map. */
+export function getSourceFeatures(page, sourceId) {
+  return page.evaluate(
+    async (sourceId) => (await window.previewMap?.getSource(sourceId)?.getData())?.features ?? [],
+    sourceId,
+  );
+}
+
+/** Returns the properties of what a layer has drawn on screen. */
+export function getDrawnFeatures(page, layerId) {
+  return page.evaluate((layerId) => {
+    const map = window.previewMap;
+    return map?.getLayer(layerId)
+      ? map.queryRenderedFeatures({ layers: [layerId] }).map(({ properties }) => properties)
+      : [];
+  }, layerId);
+}
+
+export async function countDrawnPins(page) {
+  return new Set((await getDrawnFeatures(page, 'pin-symbol')).flatMap(({ waypointId }) => waypointId ?? []))
+    .size;
+}
+
+export async function waitForMap(page) {
+  await page.waitForFunction(() => {
+    const map = window.previewMap;
+    return map?.getLayer('pin-symbol') && map.loaded() && !map.isMoving();
+  });
+}
+
+export async function moveMap(page, center, zoom) {
+  await waitForMap(page);
+  await page.evaluate((camera) => void window.previewMap.jumpTo(camera), { center, zoom });
+}
+
+export async function tapPin(page, waypointId) {
+  const findPin = async () =>
+    (await getSourceFeatures(page, 'pins')).find(({ properties }) => properties.waypointId === waypointId);
+  await expect.poll(findPin).toBeDefined();
+  await waitForMap(page);
+  const { x, y } = await page.evaluate(
+    (position) => ({ ...window.previewMap.project(position) }),
+    (await findPin()).geometry.coordinates,
+  );
+  await page.mouse.click(x, y - PIN_IMAGE.headHeight);
+}
