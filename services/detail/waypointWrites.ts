@@ -46,7 +46,12 @@ export function getCorrectionColumns(coordinates: Coordinates | null): Partial<W
 /** An import overwrites the lat and lon of its own waypoint, so there the user's position is a correction. */
 export function getPositionColumns(waypoint: Waypoint, coordinates: Coordinates | null): Partial<Waypoint> {
   if (!waypoint.isUserCreated) return getCorrectionColumns(coordinates);
-  return { lat: coordinates?.lat ?? null, lon: coordinates?.lon ?? null };
+  return {
+    lat: coordinates?.lat ?? null,
+    lon: coordinates?.lon ?? null,
+    correctedLat: null,
+    correctedLon: null,
+  };
 }
 
 export function getNameColumns(waypoint: Waypoint, name: string): Partial<Waypoint> {

@@ -6,6 +6,8 @@ import { listMemberships, userLists } from '../../database/schema/lists';
 import { isInIdSet } from '../waypoints/conditions';
 import type { VariableValues } from './evaluateExpression';
 
+export const VARIABLE_NAME_PATTERN = /^[A-Za-z]$/;
+
 export interface VariableOwner {
   kind: 'cache' | 'list';
   id: string;
@@ -72,7 +74,7 @@ export async function writeVariable(
   name: string,
   value: string,
 ): Promise<void> {
-  if (!/^[A-Za-z]$/.test(name)) throw new Error(`name must be one letter, got "${name}"`);
+  if (!VARIABLE_NAME_PATTERN.test(name)) throw new Error(`name must be one letter, got "${name}"`);
   if (owner.kind === 'cache') {
     await database
       .delete(cacheVariables)

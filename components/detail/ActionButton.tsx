@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { sizes, spacing, useTheme } from '../../style/theme';
+import { Icon, type IconName } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+interface ActionButtonProps {
+  icon: IconName;
+  title: string;
+  /** For screen readers, when title is an abbreviation. */
+  label?: string;
+  isDisabled?: boolean;
+  onPress: () => void;
+}
+
+/** An icon over a short title. */
+export function ActionButton({ icon, title, label, isDisabled, onPress }: ActionButtonProps): ReactElement {
+  const { colours } = useTheme();
+  return (
+    <Touchable
+      aria-label={label ?? title}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={styles.button}
+    >
+      <Icon name={icon} colour={colours.primary} />
+      <Text variant="caption" colour="textMuted" isCentred>
+        {title}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexGrow: 1,
+    minWidth: sizes.mapButton,
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs / 2,
+  },
+});

@@ -1,0 +1,72 @@
+import { type FormikProps, useFormik } from 'formik';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { showMessage } from '../../contexts/snackbarStore';
+import type { WaypointDetail } from '../../services/detail/detailService';
+import type { WaypointEdit } from '../../services/detail/editService';
+import {
+  buildEdit,
+  getBlankFormValues,
+  getFormValues,
+  validateCoordinatesText,
+  type WaypointFormValues,
+} from '../../services/detail/waypointForm';
+import type { Coordinates } from '../../types/geo';
+import { toCoordinates } from '../../utils/coordinates';
+import { useAppNavigation } from '../useAppNavigation';
+import { useDiscardConfirmation } from '../useDiscardConfirmation';
+import { useServiceMutation } from '../useServiceMutation';
+
+export interface WaypointFormSubject {
+  /** null for a new waypoint. */
+  detail: WaypointDetail | null;
+  parent: WaypointDetail['waypoint'] | null;
+  initialCoordinates?: Coordinates;
+}
+
+export interface WaypointForm {
+  form: FormikProps<WaypointFormValues>;
+  /** The listed position of the cache that the coordinates belong to. */
+  reference: Coordinates | null;
+  isSaving: boolean;
+}
+
+export function useWaypointForm({ detail, parent, initialCoordinates }: WaypointFormSubject): WaypointForm {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const [initialValues] = useState(() =>
+    detail ? getFormValues(detail) : getBlankFormValues(parent ? 'stage' : 'userPoint', initialCoordinates),
+  );
+  const cache = parent ?? (detail?.waypoint.isUserCreated ? null : detail?.waypoint);
+  const reference = cache ? toCoordinates(cache.lat, cache.lon) : null;
+
+  const saving = useServiceMutation(
+    async ({ edits }, edit: WaypointEdit) => {
+      if (detail) await edits.update(detail.waypoint.id, edit);
+      else await edits.create(parent?.id ?? null, edit);
+    },
+    {
+      onSuccess() {
+        markAsSaved();
+        showMessage(t('detail.edit.saved'));
+        navigation.goBack();
+      },
+    },
+  );
+  const form = useFormik({
+    initialValues,
+    validate(values) {
+      // A stage can be added before it is solved. A waypoint with no cache is only its position.
+      const error = validateCoordinatesText(
+        values.coordinates,
+        !parent && (detail?.waypoint.isUserCreated ?? true),
+      );
+      return error ? { coordinates: error } : {};
+    },
+    onSubmit: (values) => saving.mutate(buildEdit(values, detail && initialValues, reference)),
+  });
+  const markAsSaved = useDiscardConfirmation(form.dirty);
+
+  return { form, reference, isSaving: saving.isPending || saving.isSuccess };
+}
