@@ -2,14 +2,18 @@ import { createFakeBackend } from '../../dev/fakeBackend';
 import { FAKE_PASSWORD } from '../../dev/fakes/fakeBackendRoutes';
 import { createTestAdapters, createTestServices } from './services';
 
-/** Returns adapters whose `fakeBackend` holds the backend's state and modes. */
-export function createBackendAdapters() {
+/** Returns adapter overrides whose `fakeBackend` holds the backend's state and modes. */
+export function createBackendOverrides() {
   const fakeBackend = createFakeBackend();
-  return createTestAdapters({
+  return {
     fakeBackend,
     backend: { adapter: (config) => fakeBackend.adapter(config) },
     authenticationBrowser: fakeBackend.authenticationBrowser,
-  });
+  };
+}
+
+export function createBackendAdapters() {
+  return createTestAdapters(createBackendOverrides());
 }
 
 export async function signIn(services, email = 'sam@example.org') {
