@@ -1,7 +1,7 @@
 import { cacheVariables, waypointFormulas } from '../../database/schema/formulas';
 import { listingLogs, waypointDetails } from '../../database/schema/listings';
 import { listMemberships } from '../../database/schema/lists';
-import { logs } from '../../database/schema/logs';
+import { logs, unsavedLogForms } from '../../database/schema/logs';
 import { target } from '../../database/schema/target';
 import { waypoints } from '../../database/schema/waypoints';
 import { createTestServices } from '../../tests/support/services';
@@ -82,6 +82,18 @@ test('the preview does not count the data of other waypoints', async () => {
   const { lossCounts } = await services.waypoints.previewDeletion({ waypointIds: [waypointId] });
 
   expect(Object.values(lossCounts)).toEqual([0, 0, 0, 0, 0, 0, 0]);
+});
+
+test('the preview counts a log that was typed and not saved as unsent', async () => {
+  const services = await createTestServices();
+  const waypointId = await insertWaypoint(services, {});
+  await services.context.database
+    .insert(unsavedLogForms)
+    .values({ key: waypointId, waypointId, formValues: { text: 'Muddy' } });
+
+  const { lossCounts } = await services.waypoints.previewDeletion({ waypointIds: [waypointId] });
+
+  expect(lossCounts.unsentLogs).toBe(1);
 });
 
 test('an empty selection has no preview', async () => {

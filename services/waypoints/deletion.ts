@@ -2,7 +2,7 @@ import { eq, inArray, isNotNull, ne, not, type SQL, sql } from 'drizzle-orm';
 
 import { cacheVariables, waypointFormulas } from '../../database/schema/formulas';
 import { waypointDetails } from '../../database/schema/listings';
-import { logs } from '../../database/schema/logs';
+import { logs, unsavedLogForms } from '../../database/schema/logs';
 import { waypoints } from '../../database/schema/waypoints';
 import type { WaypointSelection } from '../../types/filter';
 import type { ServiceContext } from '../ServiceContext';
@@ -52,12 +52,14 @@ export async function previewDeletion(
     .select({ id: waypointDetails.waypointId })
     .from(waypointDetails)
     .where(sql`${waypointDetails.note} <> ''`);
+  // A form's key is the waypoint's id while it holds a new log.
+  const idsWithUnsavedLog = database.select({ id: unsavedLogForms.key }).from(unsavedLogForms);
   const idsWithFormula = database.select({ id: waypointFormulas.waypointId }).from(waypointFormulas);
   const idsWithVariable = database.select({ id: cacheVariables.waypointId }).from(cacheVariables);
 
   const lossCounts = await database
     .select({
-      unsentLogs: sumRows(unsentLogCount),
+      unsentLogs: sumRows(sql`${unsentLogCount} + (${inArray(waypoints.id, idsWithUnsavedLog)})`),
       notes: sumRows(inArray(waypoints.id, idsWithNote)),
       solved: sumRows(isNotNull(waypoints.correctedLat)),
       ownChildren: sumRows(matchAll(eq(waypoints.isUserCreated, true), not(isSelected))),

@@ -23,9 +23,9 @@ export function buildSquaredChord(origin: Coordinates): SQL<number | null> {
 function buildNullableSortValue(sort: WaypointSort, origin: Coordinates | null): SQL {
   switch (sort) {
     case 'distance':
-      return origin ? buildSquaredChord(origin) : sql`null`;
+      return origin ? buildSquaredChord(origin) : sql`0`;
     case 'name':
-      return sql`null`;
+      return sql`0`;
     case 'difficulty':
       return sql`${waypoints.difficulty}`;
     case 'terrain':
