@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { WaypointDetailSheet } from '../components/detail/WaypointDetailSheet';
 import { FilterChips } from '../components/filter/FilterChips';
 import { MapBanners } from '../components/map/MapBanners';
 import { MapBottomCards } from '../components/map/MapBottomCards';
@@ -117,7 +118,12 @@ export function MapScreen({ route }: ScreenProps<'Map'>): ReactElement {
         )}
       </View>
 
-      {/* SHEET */}
+      <WaypointDetailSheet
+        waypointId={selectedWaypointId}
+        onClose={() => selectWaypoint(null)}
+        onSelectWaypoint={selectWaypoint}
+        onHeightChange={setSheetHeight}
+      />
       <PinChoiceSheet {...choice} onClose={closeChoice} />
       <MapProviderSheet isOpen={isProviderSheetOpen} onClose={() => setIsProviderSheetOpen(false)} />
     </View>

@@ -7,6 +7,7 @@ import { useLoadCachesInView } from '../../hooks/map/useLoadCachesInView';
 import type { MapSearch } from '../../hooks/map/useMapSearch';
 import { useMapStyles } from '../../hooks/map/useMapStyles';
 import { useTarget } from '../../hooks/map/useTarget';
+import { useOfflineMapDownload } from '../../hooks/settings/useOfflineMaps';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { getDisplayName } from '../../services/waypoints/derivedColumns';
 import { createThemedStyles, radius, shadows, spacing } from '../../style/theme';
@@ -30,6 +31,7 @@ export function MapTopBar({ search, onChooseProvider }: MapTopBarProps): ReactEl
   const { target, removeTarget } = useTarget();
   const { selectedStyle } = useMapStyles();
   const loadCachesInView = useLoadCachesInView();
+  const downloadArea = useOfflineMapDownload();
 
   const menuItems: MenuItems = [
     target && {
@@ -49,9 +51,10 @@ export function MapTopBar({ search, onChooseProvider }: MapTopBarProps): ReactEl
       icon: 'layers',
       onPress: onChooseProvider,
     },
-    selectedStyle.styleUrl !== null && {
+    downloadArea && { title: t('map.menu.downloadArea'), icon: 'download', onPress: downloadArea },
+    downloadArea && {
       title: t('map.menu.offlineMaps'),
-      icon: 'download-for-offline',
+      icon: 'offline-pin',
       onPress: () => navigation.open('OfflineMaps'),
     },
     {

@@ -6,7 +6,7 @@ import type { Waypoint } from '../../database/schema/waypoints';
 import { Button } from '../ui/Button';
 import { DividedList } from '../ui/DividedList';
 import { Sheet } from '../ui/Sheet';
-import { MapWaypointRow } from './MapWaypointRow';
+import { WaypointRow } from '../waypoint/WaypointRow';
 
 /** Thousands of waypoints can share one position, and a sheet renders all of its rows. */
 const PAGE_SIZE = 40;
@@ -30,7 +30,7 @@ export function PinChoiceSheet({ waypoints, isOpen, onClose }: PinChoiceSheetPro
     <Sheet isOpen={isOpen} onClose={onClose} title={t('map.chooser.title', { count: waypoints.length })}>
       <DividedList>
         {waypoints.slice(0, rowCount).map((waypoint) => (
-          <MapWaypointRow key={waypoint.id} waypoint={waypoint} onPress={chooseWaypoint} />
+          <WaypointRow key={waypoint.id} waypoint={waypoint} onPress={chooseWaypoint} />
         ))}
         {waypoints.length > rowCount && (
           <Button

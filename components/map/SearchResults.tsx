@@ -7,8 +7,8 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { formatCoordinates } from '../../utils/coordinates';
 import { DividedList } from '../ui/DividedList';
 import { Row } from '../ui/Row';
+import { WaypointRow } from '../waypoint/WaypointRow';
 import { MapCard } from './MapCard';
-import { MapWaypointRow } from './MapWaypointRow';
 
 interface SearchResultsProps {
   search: MapSearch;
@@ -56,7 +56,7 @@ export function SearchResults({ search }: SearchResultsProps): ReactElement | nu
           />
         )}
         {matches.map((waypoint) => (
-          <MapWaypointRow key={waypoint.id} waypoint={waypoint} onPress={search.showWaypoint} />
+          <WaypointRow key={waypoint.id} waypoint={waypoint} onPress={search.showWaypoint} />
         ))}
         {matches.length > 1 && (
           <Row icon="zoom-out-map" title={t('map.search.showAll')} onPress={search.submit} />

@@ -2,14 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ARRIVAL_RADIUS_M } from '../../config/map';
 import type { Waypoint } from '../../database/schema/waypoints';
-import { usePosition } from '../../hooks/location/usePosition';
+import { useGuidance } from '../../hooks/location/useGuidance';
 import { useSettings } from '../../hooks/useSettings';
 import { getDisplayCoordinates, getDisplayName } from '../../services/waypoints/derivedColumns';
 import { spacing } from '../../style/theme';
 import { formatDistance } from '../../utils/formatting';
-import { getBearing, getDistanceM } from '../../utils/geodesy';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { TargetArrow } from './TargetArrow';
@@ -23,10 +21,9 @@ interface TargetSummaryProps {
 export function TargetSummary({ target, onPress }: TargetSummaryProps): ReactElement {
   const { t } = useTranslation();
   const { units } = useSettings();
-  const position = usePosition();
   const coordinates = getDisplayCoordinates(target);
-  const distanceM = position && coordinates && getDistanceM(position, coordinates);
-  const hasArrived = distanceM !== null && distanceM <= ARRIVAL_RADIUS_M;
+  const guidance = useGuidance(coordinates);
+  const hasArrived = guidance?.hasArrived ?? false;
   const { difficulty, terrain, size } = target;
 
   const facts = [
@@ -36,17 +33,12 @@ export function TargetSummary({ target, onPress }: TargetSummaryProps): ReactEle
       ? t('map.target.rating', { difficulty, terrain })
       : t(`common.types.${target.typeImage}`),
     size && size !== 'unknown' && t(`common.sizes.${size}`),
-    position &&
-      coordinates &&
-      t('map.target.accuracy', { distance: formatDistance(position.accuracyM, units) }),
+    guidance && t('map.target.accuracy', { distance: formatDistance(guidance.accuracyM, units) }),
   ];
 
   return (
     <Touchable accessibilityHint={t('map.target.openHint')} onPress={onPress} style={styles.summary}>
-      <TargetArrow
-        bearing={position && coordinates && getBearing(position, coordinates)}
-        hasArrived={hasArrived}
-      />
+      <TargetArrow bearing={guidance?.bearing ?? null} hasArrived={hasArrived} />
       <View style={styles.text}>
         <Text weight="500" numberOfLines={2}>
           {getDisplayName(target)}
@@ -61,7 +53,7 @@ export function TargetSummary({ target, onPress }: TargetSummaryProps): ReactEle
         maxFontSizeMultiplier={1.4}
         style={styles.distance}
       >
-        {formatDistance(distanceM, units)}
+        {formatDistance(guidance?.distanceM ?? null, units)}
       </Text>
     </Touchable>
   );

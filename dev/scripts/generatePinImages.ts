@@ -29,7 +29,7 @@ const SCALES = [1, 2, 3];
 const { surface: WHITE, primary, text } = LIGHT_COLOURS;
 const HEAD = { x: PIN_IMAGE.width / 2, y: PIN_IMAGE.height - PIN_IMAGE.headHeight };
 const SHADOW =
-  '<filter id="shadow" x="-50%" y="-50%" width="200%" height="200%"><feDropShadow dy="1" stdDeviation="1.2" flood-opacity="0.35"/></filter>';
+  '<filter id="shadow" x="-50%" y="-50%" width="200%" height="200%"><feDropShadow dx="0" dy="1" stdDeviation="1.2" flood-opacity="0.35"/></filter>';
 
 const BADGE_SYMBOLS: Record<Badge, { icon: IconName; colour: string }> = {
   solved: { icon: 'extension', colour: LIGHT_TONES.success.fill },

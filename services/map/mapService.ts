@@ -11,7 +11,7 @@ import type { ServiceContext } from '../ServiceContext';
 import { readStoredValue, writeStoredValue } from '../settings/storedValues';
 import { isInIdSet } from '../waypoints/conditions';
 import { buildFilterCondition } from '../waypoints/filterCondition';
-import { matchCluster, readBounds, readFamilyPins, readMarkers, readWaypoints } from './markerQueries';
+import { matchCells, readBounds, readFamilyPins, readMarkers, readWaypoints } from './markerQueries';
 
 const CAMERA_KEY = 'mapCamera';
 
@@ -46,13 +46,11 @@ export function createMapService(context: ServiceContext): MapService {
 
     getFamilyPins: (waypointIds) => readFamilyPins(database, waypointIds),
 
-    async getBounds(filter, cluster) {
-      const condition = await buildFilterCondition(context, filter);
-      return readBounds(database, cluster ? matchCluster(cluster, condition) : condition);
-    },
+    getBounds: async (filter, cluster) =>
+      readBounds(database, await buildFilterCondition(context, filter), cluster),
 
     listClusterWaypoints: async (filter, cluster) =>
-      readWaypoints(database, matchCluster(cluster, await buildFilterCondition(context, filter))),
+      readWaypoints(database, matchCells(cluster, await buildFilterCondition(context, filter))),
 
     listWaypoints: (waypointIds) => readWaypoints(database, isInIdSet(waypoints.id, waypointIds)),
 

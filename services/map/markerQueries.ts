@@ -10,22 +10,22 @@ import { clusterCells, type GridCell } from './clustering';
 import { listCellKeys } from './mapRegion';
 import { getQuadkeySpan } from './quadkey';
 
-// A region's queries read waypoints_map, an index that covers the filter's columns, one range for each cell.
-
 type Cells = Pick<MapCluster, 'level' | 'cellKeys'>;
 
-function selectCells(cellKeys: number[]): SQL {
-  return sql`json_each(${JSON.stringify(cellKeys)}) as cell`;
-}
+/** The index covers the filter's columns. Left to itself, the planner reads a whole list again for each cell. */
+const INDEXED_WAYPOINTS = sql`${waypoints} indexed by waypoints_map`;
 
 function isInCell(level: number): SQL {
   return sql`${waypoints.quadkey} between cell.value and cell.value + ${getQuadkeySpan(level) - 1}`;
 }
 
-/** In a subquery of its own, because json_each has columns named id and type, as waypoints has. */
-function isInCells({ level, cellKeys }: Cells): SQL {
-  return sql`${waypoints}.rowid in (
-    select ${waypoints}.rowid from ${selectCells(cellKeys)} cross join ${waypoints} where ${isInCell(level)})`;
+/** Returns a FROM clause that reads one range of the index for each cell. */
+function joinCells({ level, cellKeys }: Cells): SQL {
+  return sql`json_each(${JSON.stringify(cellKeys)}) as cell cross join ${INDEXED_WAYPOINTS} on ${isInCell(level)}`;
+}
+
+export function matchCells(cells: Cells, condition: SQL): SQL {
+  return sql`${waypoints}.rowid in (select ${waypoints}.rowid from ${joinCells(cells)} where ${condition})`;
 }
 
 /** An aggregate for each cell needs no sort, unlike GROUP BY. */
@@ -33,9 +33,9 @@ async function countCells(database: Database, condition: SQL, region: MapRegion)
   const rows = await database.values<[number, string]>(sql`
     select cell.value, (
       select json_array(count(*), avg(${waypoints.displayLat}), avg(${waypoints.displayLon}))
-      from ${waypoints} where ${isInCell(region.level)} and ${condition})
-    from ${selectCells(listCellKeys(region))}
-    where exists (select 1 from ${waypoints} where ${isInCell(region.level)})`);
+      from ${INDEXED_WAYPOINTS} where ${isInCell(region.level)} and ${condition})
+    from json_each(${JSON.stringify(listCellKeys(region))}) as cell
+    where exists (select 1 from ${INDEXED_WAYPOINTS} where ${isInCell(region.level)})`);
   return rows
     .map(([key, totals]) => {
       const [count, lat, lon] = JSON.parse(totals) as [number, number, number];
@@ -44,8 +44,8 @@ async function countCells(database: Database, condition: SQL, region: MapRegion)
     .filter(({ count }) => count > 0);
 }
 
-/** Leaves out waypoints that have no coordinates. */
-export function readPins(database: Database, condition: SQL): Promise<MapPin[]> {
+/** condition must exclude waypoints that have no coordinates. */
+function readPins(database: Database, condition: SQL): Promise<MapPin[]> {
   const isHighlighted = matchAll(
     eq(listMemberships.listId, 'highlighted'),
     eq(listMemberships.waypointId, waypoints.id),
@@ -66,7 +66,7 @@ export function readPins(database: Database, condition: SQL): Promise<MapPin[]> 
     })
     .from(waypoints)
     .leftJoin(listMemberships, isHighlighted)
-    .where(matchAll(sql`+${waypoints.displayLat} is not null`, condition));
+    .where(condition);
 }
 
 /** Every waypoint of region that meets condition is one pin or is counted in one cluster. */
@@ -78,52 +78,49 @@ export async function readMarkers(
   const { clusters, pinCellKeys } = clusterCells(await countCells(database, condition, region), region);
   const pins = await readPins(
     database,
-    matchAll(isInCells({ level: region.level, cellKeys: pinCellKeys }), condition),
+    matchCells({ level: region.level, cellKeys: pinCellKeys }, condition),
   );
   return { pins, clusters };
 }
 
 /** Returns the pins of waypointIds and of their parents, with all children of either. */
 export async function readFamilyPins(database: Database, waypointIds: string[]): Promise<MapPin[]> {
+  if (waypointIds.length === 0) return [];
   const rows = await database
     .select({ id: waypoints.id, parentId: waypoints.parentId })
     .from(waypoints)
     .where(isInIdSet(waypoints.id, waypointIds));
   const rootIds = rows.map(({ id, parentId }) => parentId ?? id);
-  return readPins(database, matchAny(inArray(waypoints.id, rootIds), inArray(waypoints.parentId, rootIds)));
-}
-
-export function matchCluster(cluster: Cells, condition: SQL): SQL {
-  return matchAll(isInCells(cluster), condition);
+  const isInFamily = matchAny(inArray(waypoints.id, rootIds), inArray(waypoints.parentId, rootIds));
+  // The "+" keeps the planner from choosing an index for this term.
+  return readPins(database, matchAll(isInFamily, sql`+${waypoints.quadkey} is not null`));
 }
 
 export function readWaypoints(database: Database, condition: SQL): Promise<Waypoint[]> {
   return database.select().from(waypoints).where(condition).orderBy(waypoints.sortName);
 }
 
-/** Returns the narrower box around the matching waypoints, across the antimeridian or not. null when none has coordinates. */
-export async function readBounds(database: Database, condition: SQL): Promise<BoundingBox | null> {
-  const { displayLat, displayLon } = waypoints;
-  const extremes = await database
-    .select({
-      south: sql<number | null>`min(${displayLat})`,
-      north: sql<number>`max(${displayLat})`,
-      west: sql<number>`min(${displayLon})`,
-      east: sql<number>`max(${displayLon})`,
-      leastEasternLon: sql<number | null>`min(${displayLon}) filter (where ${displayLon} >= 0)`,
-      leastWesternLon: sql<number | null>`max(${displayLon}) filter (where ${displayLon} < 0)`,
-    })
-    .from(waypoints)
-    .where(condition)
-    .get();
-  if (!extremes || extremes.south === null) return null;
+type Extremes = [south: number | null, north: number, west: number, east: number];
 
-  const { south, north, west, east, leastEasternLon, leastWesternLon } = extremes;
-  const isNarrowerAcross =
-    leastEasternLon !== null &&
-    leastWesternLon !== null &&
-    leastWesternLon + 360 - leastEasternLon < east - west;
-  return isNarrowerAcross
-    ? { south, north, west: leastEasternLon, east: leastWesternLon }
-    : { south, north, west, east };
+/** Returns the narrower box around the matching waypoints, across the antimeridian or not. null when none has coordinates. */
+export async function readBounds(
+  database: Database,
+  condition: SQL,
+  cells?: Cells,
+): Promise<BoundingBox | null> {
+  const { displayLat, displayLon } = waypoints;
+
+  async function readBox(longitude: SQL): Promise<BoundingBox | null> {
+    const [south, north, west, east] = await database.get<Extremes>(sql`
+      select min(${displayLat}), max(${displayLat}), min(${longitude}), max(${longitude})
+      from ${cells ? joinCells(cells) : waypoints} where ${condition}`);
+    return south === null ? null : { south, north, west, east };
+  }
+
+  const box = await readBox(sql`${displayLon}`);
+  if (!box || box.east - box.west <= 180) return box;
+  // With longitudes in 0..360, the antimeridian is in the middle.
+  const shiftedBox = await readBox(sql`${displayLon} + 360 * (${displayLon} < 0)`);
+  const isNarrower = shiftedBox && shiftedBox.east - shiftedBox.west < box.east - box.west;
+  return isNarrower ? { ...shiftedBox, east: shiftedBox.east - 360 } : box;
 }

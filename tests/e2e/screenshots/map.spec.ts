@@ -12,6 +12,7 @@ async function openDemo(page, parameters) {
   await openApp(page, parameters);
   await importText(page, 'demo.gpx', createDemoPocketQuery());
   await expect.poll(() => countDrawnPins(page)).toBeGreaterThan(0);
+  await waitForMap(page);
 }
 
 function runSql(page, sql, parameters) {
@@ -48,7 +49,7 @@ test('pins, search and menus', async ({ page }) => {
   await moveMap(page, CENTER, 14.2);
   await capture(page, 'map-pins');
 
-  await page.getByRole('searchbox').fill('dyke');
+  await page.getByRole('searchbox').fill('dyke walk');
   await expect(page.getByText('Show all matches on the map')).toBeVisible();
   await capture(page, 'map-search');
   await page.getByRole('searchbox').fill('zebra');
@@ -67,10 +68,13 @@ test('selection and target', async ({ page, context }) => {
   await openDemo(page);
   await moveMap(page, CENTER, 14.2);
   await tapPin(page, await findIdByName(page, 'Three Bridges'));
+  await expect(page.getByRole('button', { name: 'Set as target' })).toBeVisible();
+  await waitForMap(page);
   await capture(page, 'map-selected');
 
   const targetId = await findIdByName(page, 'Mill Pond');
   await setTarget(page, targetId);
+  await waitForMap(page);
   await capture(page, 'map-target');
 
   await runSql(page, 'update waypoints set custom_name = ? where id = ?', [LONG_NAME, targetId]);
@@ -87,13 +91,13 @@ test('selection and target', async ({ page, context }) => {
   });
   await press(page, 'Hide hint');
   await press(page, 'Found');
+  await waitForMap(page);
   await capture(page, 'map-arrived');
 });
 
 test('overlapping pins', async ({ page }) => {
   await openDemo(page);
   await moveMap(page, { lat: 52.377, lon: 4.908 }, 12);
-  await page.waitForTimeout(1000);
   await tapPin(page, await findIdByName(page, 'Dyke Walk 3: The Pump'));
   await capture(page, 'map-choice');
 });

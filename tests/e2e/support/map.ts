@@ -2,6 +2,8 @@ import { expect } from '@playwright/test';
 
 import { PIN_IMAGE } from '../../../config/map';
 
+const VIEWPORT_DELAY_MS = 500;
+
 /** Returns the features that the app has given to a source of the map. */
 export function getSourceFeatures(page, sourceId) {
   return page.evaluate(
@@ -25,7 +27,16 @@ export async function countDrawnPins(page) {
     .size;
 }
 
+/** Waits until the map has stopped, its queries have run and their results are drawn. */
 export async function waitForMap(page) {
+  await waitForDrawing(page);
+  await page.waitForTimeout(VIEWPORT_DELAY_MS);
+  // Statements run in order, so each of these waits for one step of the map's queries.
+  for (let step = 0; step < 4; step++) await page.evaluate(() => window.findline.services.map.hasWaypoints());
+  await waitForDrawing(page);
+}
+
+async function waitForDrawing(page) {
   await page.waitForFunction(() => {
     const map = window.previewMap;
     return map?.getLayer('pin-symbol') && map.loaded() && !map.isMoving();
@@ -35,6 +46,7 @@ export async function waitForMap(page) {
 export async function moveMap(page, center, zoom) {
   await waitForMap(page);
   await page.evaluate((camera) => void window.previewMap.jumpTo(camera), { center, zoom });
+  await waitForMap(page);
 }
 
 export async function tapPin(page, waypointId) {
