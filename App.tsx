@@ -11,6 +11,7 @@ import { DialogHost } from './components/app/DialogHost';
 import { GlobalMenu } from './components/app/GlobalMenu';
 import { ServicesProvider } from './components/app/ServicesProvider';
 import { SnackbarHost } from './components/app/SnackbarHost';
+import { ProgressDialogHost } from './components/export/ProgressDialogHost';
 import { IncomingFileHandler } from './components/files/IncomingFileHandler';
 import { navigationRef } from './contexts/navigationRef';
 import { i18n } from './locales/i18n';
@@ -42,6 +43,7 @@ export function App({ platform, onReady }: AppProps): ReactElement {
                 <PaperProvider theme={paperTheme}>
                   <Navigator />
                   <GlobalMenu />
+                  <ProgressDialogHost />
                   <DialogHost />
                   <SnackbarHost />
                   <IncomingFileHandler />

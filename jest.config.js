@@ -13,7 +13,6 @@ const TRANSPILED_PACKAGES = [
   '@shopify/flash-list',
   '@native-html',
   '@jsamr',
-  '@miblanchard',
   'reanimated-color-picker',
   'react-error-boundary',
   'entities',

@@ -2,6 +2,7 @@ import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import type { QueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
+import { connectFilterStore } from '../contexts/connectFilterStore';
 import { createQueryClient } from '../contexts/queryClient';
 import type { PlatformAdapters } from '../platform/PlatformAdapters';
 import { reportError } from '../services/errors';
@@ -11,16 +12,25 @@ import { getSettingsQueryOptions } from './useSettings';
 export type StartupState =
   | { status: 'starting' }
   | { status: 'failed'; error: unknown }
-  | { status: 'ready'; services: Services; queryClient: QueryClient };
+  | { status: 'ready'; services: Services; queryClient: QueryClient; stop(): Promise<void> };
+
+async function connectStores(services: Services): Promise<StartupState> {
+  const queryClient = createQueryClient(services.context.changes);
+  await queryClient.fetchQuery(getSettingsQueryOptions(services));
+  const disconnectFilterStore = await connectFilterStore(services);
+  async function stop(): Promise<void> {
+    disconnectFilterStore();
+    await services.stop();
+  }
+  return { status: 'ready', services, queryClient, stop };
+}
 
 async function startApp(platform: PlatformAdapters): Promise<StartupState> {
   let services: Services | undefined;
   try {
     await MaterialIcons.loadFont();
     services = await startServices(platform);
-    const queryClient = createQueryClient(services.context.changes);
-    await queryClient.fetchQuery(getSettingsQueryOptions(services));
-    return { status: 'ready', services, queryClient };
+    return await connectStores(services);
   } catch (error) {
     reportError(error);
     await services?.stop();
@@ -36,8 +46,7 @@ export function useStartup(platform: PlatformAdapters): { state: StartupState; r
   useEffect(() => {
     const startup = startApp(platform);
     void startup.then(setState);
-    return () =>
-      void startup.then((result) => (result.status === 'ready' ? result.services.stop() : undefined));
+    return () => void startup.then((result) => (result.status === 'ready' ? result.stop() : undefined));
   }, [platform, attemptCount]);
 
   function retry(): void {

@@ -26,8 +26,8 @@ export interface AuthenticationBrowser {
 
 export interface ExternalApps {
   operatingSystem: 'ios' | 'android';
-  /** Returns false when no installed app handles url. androidPackage restricts it to one app. */
-  openUrl(url: string, androidPackage?: string): Promise<boolean>;
+  /** Returns false when no installed app handles url. */
+  openUrl(url: string): Promise<boolean>;
   openSystemSettings(): Promise<void>;
   shareText(text: string): Promise<void>;
 }

@@ -18,6 +18,8 @@ export interface OfflinePack {
 }
 
 export interface OfflinePacks {
+  /** False in a build that has no Mapbox token, where the methods must not be called. */
+  isAvailable: boolean;
   /** Resolves when the pack is complete or signal is aborted. progress is 0..1. */
   downloadPack(
     request: OfflinePackRequest,
@@ -25,5 +27,6 @@ export interface OfflinePacks {
     signal: AbortSignal,
   ): Promise<void>;
   listPacks(): Promise<OfflinePack[]>;
+  /** Also ends the download of the pack. */
   deletePack(id: string): Promise<void>;
 }

@@ -1,8 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
-import { CrashBoundary } from '../components/app/CrashBoundary';
-import type { RouteParameters } from '../types/navigation';
 import { AboutScreen } from './AboutScreen';
 import { AccountsScreen } from './AccountsScreen';
 import { BackupScreen } from './BackupScreen';
@@ -12,21 +10,26 @@ import { FilesScreen } from './FilesScreen';
 import { FormulaScreen } from './FormulaScreen';
 import { InfoScreen } from './InfoScreen';
 import { JobReportScreen } from './JobReportScreen';
-import { ListVariablesScreen } from './ListVariablesScreen';
 import { ListsScreen } from './ListsScreen';
+import { ListVariablesScreen } from './ListVariablesScreen';
+import { LogsScreen } from './LogsScreen';
+import { LogTemplateEditScreen } from './LogTemplateEditScreen';
 import { LogTemplatesScreen } from './LogTemplatesScreen';
 import { LogVisitScreen } from './LogVisitScreen';
-import { LogsScreen } from './LogsScreen';
-import { MapScreen } from './MapScreen';
 import { MapProvidersScreen } from './MapProvidersScreen';
+import { MapScreen } from './MapScreen';
 import { OfflineMapsScreen } from './OfflineMapsScreen';
 import { ProjectionScreen } from './ProjectionScreen';
 import { ScanResultScreen } from './ScanResultScreen';
 import { SettingsScreen } from './SettingsScreen';
+import { SharedLogTextScreen } from './SharedLogTextScreen';
 import { SignInScreen } from './SignInScreen';
+import { TileServerScreen } from './TileServerScreen';
 import { WaypointDetailScreen } from './WaypointDetailScreen';
 import { WaypointEditScreen } from './WaypointEditScreen';
 import { WaypointsScreen } from './WaypointsScreen';
+import { CrashBoundary } from '../components/app/CrashBoundary';
+import type { RouteParameters } from '../types/navigation';
 
 const Stack = createNativeStackNavigator<RouteParameters>();
 
@@ -54,6 +57,8 @@ export function Navigator(): ReactElement {
       <Stack.Screen name="LogVisit" component={LogVisitScreen} />
       <Stack.Screen name="Logs" component={LogsScreen} />
       <Stack.Screen name="LogTemplates" component={LogTemplatesScreen} />
+      <Stack.Screen name="LogTemplateEdit" component={LogTemplateEditScreen} />
+      <Stack.Screen name="SharedLogText" component={SharedLogTextScreen} />
       <Stack.Screen name="Files" component={FilesScreen} />
       <Stack.Screen name="Info" component={InfoScreen} />
       <Stack.Screen name="JobReport" component={JobReportScreen} />
@@ -61,6 +66,7 @@ export function Navigator(): ReactElement {
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="MapProviders" component={MapProvidersScreen} />
+      <Stack.Screen name="TileServer" component={TileServerScreen} />
       <Stack.Screen name="OfflineMaps" component={OfflineMapsScreen} />
       <Stack.Screen name="Backup" component={BackupScreen} />
       <Stack.Screen name="Developer" component={DeveloperScreen} />

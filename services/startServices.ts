@@ -56,10 +56,9 @@ export async function startServices(platform: ServiceAdapters): Promise<Services
     onStart: (callback) => startCallbacks.push(callback),
   };
 
-  const sourceServices = createSourceServices(context);
-  const logServices = createLogServices(context, sourceServices);
+  const logServices = createLogServices(context);
   const services: Services = {
-    ...sourceServices,
+    ...createSourceServices(context),
     ...createSettingsServices(context),
     ...createListServices(context),
     ...createWaypointServices(context),

@@ -28,9 +28,12 @@ export const typography = {
   heading: { fontSize: 18, lineHeight: 24, fontWeight: '700' },
   title: { fontSize: 20, lineHeight: 26, fontWeight: '700' },
   display: { fontSize: 64, lineHeight: 72, fontWeight: '700' },
+  displayUnit: { fontSize: 26, fontWeight: '700' },
 } as const;
 
 export const MONOSPACE_FONT = Platform.select({ ios: 'Menlo', default: 'monospace' });
+/** SVG text does not inherit the system font. */
+export const SVG_FONT = Platform.select({ ios: 'System', default: 'sans-serif' });
 
 export const shadows = {
   floating: { boxShadow: '0 2px 6px rgba(0, 0, 0, 0.22)' },

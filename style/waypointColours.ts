@@ -70,3 +70,12 @@ export function getWaypointSymbol({ typeImage, pin, found, isActive }: SymbolInp
   if (found) return FOUND_SYMBOL;
   return { icon, colour: isActive ? typeSymbol.colour : INACTIVE_COLOUR, iconColour: LIGHT_ICON_COLOUR };
 }
+
+export const CIRCLE_COLOUR_PRESETS = [
+  { name: 'blue', colour: '#007AFF' },
+  { name: 'red', colour: '#FF0000' },
+  { name: 'orange', colour: '#FF9500' },
+  { name: 'green', colour: '#1E8E3E' },
+  { name: 'purple', colour: '#8E3BB8' },
+  { name: 'grey', colour: '#6B7280' },
+] as const;

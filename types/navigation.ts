@@ -1,3 +1,5 @@
+import type { RouteProp } from '@react-navigation/native';
+
 import type { BoundingBox, Coordinates } from './geo';
 
 /** What the map shows when another screen opens it. */
@@ -20,6 +22,8 @@ export type RouteParameters = {
   LogVisit: { waypointId: string; logId?: string };
   Logs: undefined;
   LogTemplates: undefined;
+  LogTemplateEdit: { template: { id: string; name: string; text: string } } | undefined;
+  SharedLogText: { logIds: string[] };
   Files: undefined;
   Info: undefined;
   JobReport: { jobId: string };
@@ -27,6 +31,8 @@ export type RouteParameters = {
   SignIn: undefined;
   Settings: undefined;
   MapProviders: undefined;
+  /** Edits tileServerId, or adds a tile server. */
+  TileServer: { tileServerId: string } | undefined;
   OfflineMaps: undefined;
   Backup: undefined;
   Developer: undefined;
@@ -34,5 +40,5 @@ export type RouteParameters = {
 };
 
 export interface ScreenProps<Name extends keyof RouteParameters> {
-  route: { params: RouteParameters[Name] };
+  route: RouteProp<RouteParameters, Name>;
 }

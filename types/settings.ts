@@ -19,6 +19,8 @@ export type NavigationApp = (typeof NAVIGATION_APPS)[number];
 export const REMOTE_API_CALLS = ['queryRetrieval', 'loadWaypointsByCode'] as const;
 export type RemoteApiCall = (typeof REMOTE_API_CALLS)[number];
 
+/** A tenth of a mile, the least distance that Geocaching.com allows between containers. */
+export const DEFAULT_CIRCLE_RADIUS_M = 161;
 export const CIRCLE_RADIUS_RANGE_M = { min: 10, max: 500 } as const;
 export const REMOTE_API_PORT_RANGE = { min: 1024, max: 65535 } as const;
 
@@ -39,7 +41,11 @@ export const settingsSchema = z.object({
     .string()
     .regex(/^#[0-9A-F]{6}$/)
     .default('#007AFF'),
-  circleRadiusM: z.int().min(CIRCLE_RADIUS_RANGE_M.min).max(CIRCLE_RADIUS_RANGE_M.max).default(161),
+  circleRadiusM: z
+    .int()
+    .min(CIRCLE_RADIUS_RANGE_M.min)
+    .max(CIRCLE_RADIUS_RANGE_M.max)
+    .default(DEFAULT_CIRCLE_RADIUS_M),
   units: z.enum(DISTANCE_UNITS).default('metric'),
   externalNav: z.enum(NAVIGATION_APPS).default('system'),
   remoteApiOn: z.boolean().default(false),

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { closeGlobalMenu } from '../../contexts/globalMenuStore';
 import { navigationRef } from '../../contexts/navigationRef';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useMenuCounts } from '../../hooks/useMenuCounts';
+import { useMenuCounts, useRunningJobCount } from '../../hooks/useMenuCounts';
 import { Badge } from '../ui/Badge';
 import { DividedList } from '../ui/DividedList';
 import { Row, type RowProps } from '../ui/Row';
@@ -15,6 +15,7 @@ export function GlobalMenuRows(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const counts = useMenuCounts();
+  const runningJobCount = useRunningJobCount();
   const [isOverMap] = useState(() => navigationRef.getCurrentRoute()?.name === 'Map');
 
   function getLinkProps(route: MenuRoute): Pick<RowProps, 'hasChevron' | 'onPress'> {
@@ -68,9 +69,7 @@ export function GlobalMenuRows(): ReactElement {
       <Row
         icon="downloading"
         title={t('common.menu.info')}
-        subtitle={
-          counts?.runningJobCount ? t('common.menu.runningCount', { count: counts.runningJobCount }) : null
-        }
+        subtitle={runningJobCount ? t('common.menu.runningCount', { count: runningJobCount }) : null}
         {...getLinkProps('Info')}
       />
     </DividedList>

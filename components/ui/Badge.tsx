@@ -14,7 +14,7 @@ export function Badge({ title, tone = 'neutral' }: BadgeProps): ReactElement {
   const { text, background } = useTheme().tones[tone];
   return (
     <View style={[styles.badge, { backgroundColor: background }]}>
-      <Text variant="caption" weight="600" numberOfLines={1} style={{ color: text }}>
+      <Text variant="caption" weight="500" numberOfLines={1} style={{ color: text }}>
         {title}
       </Text>
     </View>

@@ -59,7 +59,7 @@ export function Button({
       )}
       <Text
         variant={isCompact ? 'subhead' : 'body'}
-        weight="600"
+        weight="500"
         colour={content}
         isCentred
         style={styles.title}

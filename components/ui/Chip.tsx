@@ -13,20 +13,31 @@ interface ChipProps {
   isSelected?: boolean;
   /** For a chip over the map. */
   isFloating?: boolean;
+  /** Overrides the role that isSelected implies. */
+  role?: 'button';
   /** Without it, the chip is a label. */
   onPress?: () => void;
   onLongPress?: () => void;
 }
 
 /** Includes 4 points of touch area above and below, so wrapped chips need a column gap only. */
-export function Chip({ title, icon, isSelected, isFloating, onPress, onLongPress }: ChipProps): ReactElement {
+export function Chip({
+  title,
+  icon,
+  isSelected,
+  isFloating,
+  role,
+  onPress,
+  onLongPress,
+}: ChipProps): ReactElement {
   const styles = useStyles();
   const { colours } = useTheme();
   const colour = isSelected ? 'onAction' : 'text';
+  const isCheckbox = isSelected !== undefined && role !== 'button';
   const pill = (
     <View style={[styles.pill, isFloating && styles.floating, isSelected && styles.selected]}>
       {icon && <Icon name={icon} size={16} colour={colours[colour]} />}
-      <Text variant="subhead" weight="600" colour={colour} numberOfLines={1} style={styles.title}>
+      <Text variant="subhead" weight="500" colour={colour} numberOfLines={1} style={styles.title}>
         {title}
       </Text>
     </View>
@@ -34,8 +45,8 @@ export function Chip({ title, icon, isSelected, isFloating, onPress, onLongPress
   if (!onPress) return <View style={styles.touchArea}>{pill}</View>;
   return (
     <Touchable
-      role={isSelected === undefined ? 'button' : 'checkbox'}
-      aria-checked={isSelected}
+      role={isCheckbox ? 'checkbox' : 'button'}
+      aria-checked={isCheckbox ? isSelected : undefined}
       aria-label={title}
       onPress={() => onPress()}
       onLongPress={onLongPress}

@@ -42,7 +42,7 @@ export function Row(props: RowProps): ReactElement {
       {leading ?? (icon && <IconTile name={icon} tone={props.tone} />)}
       <View style={styles.text}>
         <Text
-          weight={props.isTitleMonospace ? '400' : '600'}
+          weight={props.isTitleMonospace ? '400' : '500'}
           variant={props.isTitleMonospace ? 'subhead' : 'body'}
           colour={props.titleColour}
           isMonospace={props.isTitleMonospace}

@@ -32,7 +32,7 @@ export function SegmentedControl<T>({
             style={styles.touchArea}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
-              <Text variant="subhead" weight="600" colour={isSelected ? 'text' : 'textMuted'} isCentred>
+              <Text variant="subhead" weight="500" colour={isSelected ? 'text' : 'textMuted'} isCentred>
                 {option.title}
               </Text>
             </View>

@@ -28,6 +28,8 @@ interface SheetProps {
   footer?: ReactNode;
   /** Adds the screen's edge padding and a gap between children. Rows have their own. */
   isPadded?: boolean;
+  /** Leaves drags on the content to its controls. The handle still moves the sheet. */
+  hasDraggableContent?: boolean;
   children: ReactNode;
 }
 
@@ -39,6 +41,7 @@ export function Sheet({
   headerAction,
   footer,
   isPadded,
+  hasDraggableContent,
   children,
 }: SheetProps): ReactElement | null {
   const { t } = useTranslation();
@@ -86,6 +89,7 @@ export function Sheet({
           animationConfigs={ANIMATION}
           backdropComponent={SheetBackdrop}
           enablePanDownToClose
+          enableContentPanningGesture={!hasDraggableContent}
           enableDynamicSizing={!footer}
           snapPoints={footer ? FULL_HEIGHT_SNAP_POINTS : undefined}
           maxDynamicContentSize={height - insets.top - spacing.xl}

@@ -16,7 +16,7 @@ export function Stats({ items }: StatsProps): ReactElement {
     <View style={styles.row}>
       {items.map(({ label, value }, index) => (
         <View key={label} accessible style={[styles.item, index > 0 && styles.divided]}>
-          <Text weight="600" isCentred>
+          <Text weight="500" isCentred>
             {value}
           </Text>
           <Text variant="caption" colour="textMuted" isCentred>

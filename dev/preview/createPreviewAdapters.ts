@@ -16,11 +16,11 @@ import { createSimulatedLocation } from './simulatedLocation';
 import { createSwitchableSqlDriver } from './switchableSqlDriver';
 
 /** SQLite, connectivity and the foreground state are the phone's adapters, whose libraries also run in a browser. */
-export function createPreviewAdapters(backend: PlatformAdapters['backend']): PlatformAdapters {
+export function createPreviewAdapters(apiUrl: string): PlatformAdapters {
   return {
     openDatabase: async () => createSwitchableSqlDriver(await openAppDatabase()),
     createUuid: randomUUID,
-    backend,
+    backend: { baseURL: apiUrl },
     files: browserFileStorage,
     incomingFiles: createFakeIncomingFiles(),
     backupStorage: createFakeBackupStorage(browserFileStorage),

@@ -19,3 +19,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 // Tests reach the backend through an axios adapter. Under Jest, axios's probe of Expo's streams crashes on import.
 jest.mock('expo/virtual/streams', () => ({}), { virtual: true });
+
+// The test renderer has no native view handles, and the bottom sheet warns about each that it cannot find.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));

@@ -1,10 +1,11 @@
 import { SERVER_URL } from './addresses';
 
 const BUNDLE_TIMEOUT_MS = 240_000;
+const START_TIMEOUT_MS = 45_000;
 
 export async function waitForApp(page) {
   await page.waitForFunction(() => window.findline?.navigationRef.isReady(), null, {
-    timeout: BUNDLE_TIMEOUT_MS,
+    timeout: START_TIMEOUT_MS,
   });
 }
 
@@ -12,9 +13,13 @@ export async function waitForApp(page) {
 export async function loadPreview(page, parameters = {}) {
   // Metro's hot reload would restart the app whenever a source file is saved.
   await page.routeWebSocket(/\/(hot|message)/, () => undefined);
+  const bundleResponse = page.waitForResponse(/index\.tsx\.bundle/, { timeout: BUNDLE_TIMEOUT_MS });
   await page.goto(`/?${new URLSearchParams({ api: SERVER_URL, ...parameters })}`, {
     timeout: BUNDLE_TIMEOUT_MS,
   });
+  const bundle = await bundleResponse;
+  if (!bundle.ok())
+    throw new Error(`Metro could not build the preview: ${(await bundle.text()).slice(0, 1000)}`);
   // Expo's toast for logged errors would cover the buttons at the bottom.
   await page.addStyleTag({ content: '#error-toast, #error-overlay { display: none }' });
 }

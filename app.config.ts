@@ -1,0 +1,148 @@
+import type { ExpoConfig } from 'expo/config';
+
+import { version } from './package.json';
+
+const APP_ID = 'org.findline.app';
+const BRAND_COLOUR = '#007AFF';
+
+const FILE_TYPES = [
+  {
+    extension: 'gpx',
+    identifier: 'com.topografix.gpx',
+    parent: 'public.xml',
+    mimeType: 'application/gpx+xml',
+  },
+  {
+    extension: 'kml',
+    identifier: 'com.google.earth.kml',
+    parent: 'public.xml',
+    mimeType: 'application/vnd.google-earth.kml+xml',
+  },
+  {
+    extension: 'kmz',
+    identifier: 'com.google.earth.kmz',
+    parent: 'public.zip-archive',
+    mimeType: 'application/vnd.google-earth.kmz',
+  },
+];
+
+/** Android has no MIME type for GPX, so mail apps and browsers label such a file with one of these. */
+const GENERIC_MIME_TYPES = [
+  'application/gpx',
+  'application/xml',
+  'text/xml',
+  'application/zip',
+  'application/x-zip-compressed',
+  'application/octet-stream',
+];
+
+/** Only `npm run dev` sets DEVELOPMENT_API_URL. Every other build talks to its server over HTTPS. */
+function getApiUrl(): string | undefined {
+  const { API_URL, DEVELOPMENT_API_URL } = process.env;
+  if (API_URL && !API_URL.startsWith('https://'))
+    throw new Error(`API_URL must start with https://, got ${API_URL}`);
+  return API_URL || DEVELOPMENT_API_URL || undefined;
+}
+
+/** The token is readable in the installed app, so a secret token (sk.) is refused. */
+function getMapboxAccessToken(): string | undefined {
+  const token = process.env.MAPBOX_ACCESS_TOKEN;
+  if (token && !token.startsWith('pk.'))
+    throw new Error('MAPBOX_ACCESS_TOKEN must be a public token, which starts with "pk."');
+  return token || undefined;
+}
+
+const config: ExpoConfig = {
+  name: 'Findline',
+  slug: 'findline',
+  version,
+  scheme: 'findline',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: APP_ID,
+    infoPlist: {
+      NSLocalNetworkUsageDescription:
+        'When you switch on the remote API, scripts on your network can read your waypoints.',
+      LSSupportsOpeningDocumentsInPlace: false,
+      CFBundleDocumentTypes: [
+        {
+          CFBundleTypeName: 'Caches and map overlays',
+          CFBundleTypeRole: 'Viewer',
+          LSHandlerRank: 'Alternate',
+          LSItemContentTypes: [...FILE_TYPES.map(({ identifier }) => identifier), 'public.zip-archive'],
+        },
+      ],
+      UTImportedTypeDeclarations: FILE_TYPES.map(({ extension, identifier, parent, mimeType }) => ({
+        UTTypeIdentifier: identifier,
+        UTTypeDescription: `${extension.toUpperCase()} file`,
+        UTTypeConformsTo: [parent],
+        UTTypeTagSpecification: { 'public.filename-extension': [extension], 'public.mime-type': [mimeType] },
+      })),
+    },
+  },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: BRAND_COLOUR,
+    },
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+    intentFilters: [
+      {
+        action: 'VIEW',
+        category: ['DEFAULT', 'BROWSABLE'],
+        data: [
+          { scheme: 'content' },
+          { scheme: 'file' },
+          ...[...FILE_TYPES.map(({ mimeType }) => mimeType), ...GENERIC_MIME_TYPES].map((mimeType) => ({
+            mimeType,
+          })),
+        ],
+      },
+      {
+        action: 'VIEW',
+        category: ['DEFAULT', 'BROWSABLE'],
+        data: [
+          { scheme: 'content', host: '*', mimeType: '*/*' },
+          ...FILE_TYPES.map(({ extension }) => ({ pathPattern: `.*\\\\.${extension}` })),
+        ],
+      },
+    ],
+  },
+  plugins: [
+    '@rnmapbox/maps',
+    '@react-native-community/datetimepicker',
+    'expo-sqlite',
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Findline shows where you are on the map, and the way and distance to each cache.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 160,
+        backgroundColor: '#FFFFFF',
+        dark: { image: './assets/splash-icon.png', backgroundColor: '#1C1C1E' },
+      },
+    ],
+  ],
+  extra: { apiUrl: getApiUrl(), mapboxAccessToken: getMapboxAccessToken() },
+};
+
+export default config;
