@@ -12,7 +12,7 @@ import type { ServiceContext } from '../ServiceContext';
 import { detectFileKind } from './fileKind';
 import { importGpx } from './importGpx';
 
-const IMPORT_DIRECTORY = 'imports';
+export const IMPORT_DIRECTORY = 'imports';
 
 export interface FileCopy {
   name: string;

@@ -1,23 +1,18 @@
 import type { FormattedText, ImportedLog } from '../../../types/importedWaypoint';
 import type { CacheAttribute } from '../../../types/waypoint';
 import { getLogType } from '../rawTypes';
-import { createCutPattern, type CutElement, cutElements } from '../xml/cutElements';
+import { createCutPattern, type CutElement, cutElements, getCutText } from '../xml/cutElements';
 import { decodeText, findAttribute } from '../xml/markup';
 import { parseBoolean } from './values';
 
-/** The elements that hold most of a cache's text. Trackables and GSAK's images and custom data are dropped. */
-export const LISTING_CONTENT_PATTERN = createCutPattern([
+export const LISTING_CONTENT_NAMES = [
   'short_description',
   'long_description',
   'summary',
   'description',
   'logs',
   'attributes',
-  'travelbugs',
-  'CacheImages',
-  'LogImages',
-  'CustomData',
-]);
+];
 
 const ATTRIBUTE_PATTERN = createCutPattern(['attribute']);
 const LOG_PATTERN = createCutPattern(['log']);
@@ -43,8 +38,9 @@ export interface ListingContent {
 
 type DayParser = (timestamp: string | null) => string | null;
 
-function readDescription({ localName, attributeText, content }: CutElement): FormattedText | null {
-  const text = decodeText(content);
+function readDescription(element: CutElement): FormattedText | null {
+  const { localName, attributeText } = element;
+  const text = getCutText(element);
   // TerraCaching's description is HTML and has no html attribute.
   const isHtml = parseBoolean(findAttribute(attributeText, 'html')) ?? localName === 'description';
   return text ? { text, isHtml } : null;
@@ -64,8 +60,7 @@ function readLogs(xml: string, parseLogDay: DayParser, logs: ImportedLog[]): voi
     const { elements } = cutElements(content, LOG_FIELD_PATTERN);
     // Opencaching's extension repeats the logs' ids, with none of these fields.
     if (elements.length === 0) continue;
-    for (const element of elements)
-      fields[LOG_FIELDS[element.localName] ?? 'text'] = decodeText(element.content);
+    for (const element of elements) fields[LOG_FIELDS[element.localName] ?? 'text'] = getCutText(element);
     const id = findAttribute(attributeText, 'id');
     logs.push({
       remoteId: id && id !== '0' ? id : null,
@@ -78,7 +73,7 @@ function readLogs(xml: string, parseLogDay: DayParser, logs: ImportedLog[]): voi
   }
 }
 
-/** elements were cut out of a record with LISTING_CONTENT_PATTERN. */
+/** Reads the elements that LISTING_CONTENT_NAMES names, and ignores the others. */
 export function readListingContent(elements: CutElement[], parseLogDay: DayParser): ListingContent {
   const listing: ListingContent = { shortDescription: null, description: null, attributes: [], logs: [] };
   for (const element of elements) {

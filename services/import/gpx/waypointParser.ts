@@ -4,9 +4,9 @@ import type { CacheStatus } from '../../../types/waypoint';
 import { getParentCodeBySuffix } from '../merge/matching';
 import { getCacheSize, getCacheType, getPointType } from '../rawTypes';
 import { normalizeCacheCode } from '../sourceFromCode';
-import { type CutElement, cutElements } from '../xml/cutElements';
-import { findChild, getAttribute, getChildText, parseElement, type XmlElement } from '../xml/parseElement';
-import { LISTING_CONTENT_PATTERN, readListingContent } from './listingContent';
+import { findChild, getAttribute, getChildText, type XmlElement } from '../xml/parseElement';
+import { getText, type GpxRecord, readRecord } from './gpxRecord';
+import { readListingContent } from './listingContent';
 import {
   InvalidRecordError,
   parseBoolean,
@@ -17,43 +17,12 @@ import {
   parseRating,
 } from './values';
 
-const CACHE_EXTENSION_NAMES = ['cache', 'terracache', 'geocache'];
+const HTML_TAG_PATTERN = /<\/?(?:p|br|div|span|b|i|a|img|ul|ol|table)(?:\s[^<>]*)?\/?>/i;
 const TYPE_AFFIXES = /^(?:Geocache|TerraCache|Waypoint)\||\|Found$/gi;
 
-/** The parts of a <wpt>. Extensions are matched by local name, since producers bind the prefixes differently. */
-interface GpxRecord {
-  wpt: XmlElement;
-  /** The extension of Groundspeak, TerraCaching or Geocaching Australia. */
-  cache: XmlElement | undefined;
-  opencaching: XmlElement | undefined;
-  gsak: XmlElement | undefined;
-  cachebox: XmlElement | undefined;
-  content: CutElement[];
-  /** The text of wpt/type, or an empty string. */
-  typeText: string;
-}
-
-function readRecord(xml: string): GpxRecord {
-  const { elements, remainder } = cutElements(xml, LISTING_CONTENT_PATTERN);
-  const wpt = parseElement(remainder);
-  // Extensions are children of wpt in GPX 1.0, and of wpt/extensions in GPX 1.1.
-  const extensions = { ...wpt, children: wpt.children.concat(findChild(wpt, 'extensions')?.children ?? []) };
-  const caches = extensions.children.filter(({ name }) => CACHE_EXTENSION_NAMES.includes(name));
-  // oc:cache has the local name of groundspeak:cache, and no name.
-  const cache = caches.find((element) => findChild(element, 'name')) ?? caches[0];
-  return {
-    wpt,
-    cache,
-    opencaching: caches.find((element) => element !== cache),
-    gsak: findChild(extensions, 'wptExtension'),
-    cachebox: findChild(extensions, 'cachebox-extension'),
-    content: elements,
-    typeText: getChildText(wpt, 'type') ?? '',
-  };
-}
-
-function toPlainText(text: string | null): FormattedText | null {
-  return text === null ? null : { text, isHtml: false };
+/** GPX's own elements have no html attribute. */
+function toFormattedText(text: string | null): FormattedText | null {
+  return text === null ? null : { text, isHtml: HTML_TAG_PATTERN.test(text) };
 }
 
 function stripTypeAffixes(typeText: string | null): string | null {
@@ -77,13 +46,13 @@ function readPositions({
 function readPoint(record: GpxRecord): ImportedWaypoint {
   const { wpt, gsak, typeText } = record;
   const { coordinates, correctedCoordinates } = readPositions(record);
-  const symbol = getChildText(wpt, 'sym');
+  const symbol = getText(record, 'sym');
   const rawType = stripTypeAffixes(typeText) ?? symbol;
   return {
     kind: 'plain',
     code: getChildText(gsak, 'Code') ?? getChildText(wpt, 'name') ?? '',
     parentCode: null,
-    name: getChildText(wpt, 'urlname'),
+    name: getText(record, 'urlname'),
     coordinates,
     correctedCoordinates,
     type: 'userPoint',
@@ -96,14 +65,14 @@ function readPoint(record: GpxRecord): ImportedWaypoint {
     owner: null,
     hiddenDate: null,
     favouritePoints: null,
-    url: getChildText(wpt, 'url') ?? getAttribute(findChild(wpt, 'link'), 'href'),
+    url: getText(record, 'url') ?? getAttribute(findChild(wpt, 'link'), 'href'),
     attribution: null,
     timeZone: null,
     requiresPassword: null,
     shortDescription: null,
     description: null,
     hint: null,
-    note: getChildText(gsak, 'GcNote'),
+    note: getText(record, 'GcNote'),
     attributes: null,
     found: symbol?.toLowerCase() === 'geocache found' || typeText.toLowerCase().endsWith('|found'),
     didNotFind: parseBoolean(getChildText(gsak, 'DNF')) ?? false,
@@ -136,28 +105,27 @@ function readCache(record: GpxRecord, point: ImportedWaypoint): ImportedWaypoint
       kind: 'cache',
       code: normalizeCacheCode(point.code),
       alias: label !== null && label !== point.code ? label : undefined,
-      name: getChildText(cache, 'name') ?? point.name ?? getChildText(wpt, 'desc'),
+      name: getChildText(cache, 'name') ?? point.name ?? getText(record, 'desc'),
       rawType,
       size: rawSize === null ? null : getCacheSize(rawSize),
       difficulty: parseRating(getChildText(cache, 'difficulty')),
       terrain: parseRating(getChildText(cache, 'terrain')),
       status: readStatus(cache),
-      owner: getChildText(cache, 'owner') ?? getChildText(cache, 'placed_by'),
-      hiddenDate: parseDay(getChildText(wpt, 'time')),
+      owner: getText(record, 'owner') ?? getText(record, 'placed_by'),
+      hiddenDate: parseDay(getText(record, 'time')),
       favouritePoints: parseCount(getChildText(cache, 'favorite_points') ?? getChildText(gsak, 'FavPoints')),
       requiresPassword: parseBoolean(getChildText(opencaching, 'requires_password')),
-      hint:
-        getChildText(cache, 'encoded_hints') ?? getChildText(cache, 'hint') ?? getChildText(cache, 'hints'),
-      note: getChildText(cache, 'personal_note') ?? point.note,
+      hint: getText(record, 'encoded_hints') ?? getText(record, 'hint') ?? getText(record, 'hints'),
+      note: getText(record, 'personal_note') ?? point.note,
     } satisfies Partial<ImportedWaypoint>,
   );
 }
 
 function readChild(record: GpxRecord, point: ImportedWaypoint, parentCode: string): ImportedWaypoint {
-  const { wpt, cache, content } = record;
-  const name = getChildText(wpt, 'desc') ?? point.name;
+  const { cache, content } = record;
+  const name = getText(record, 'desc') ?? point.name;
   const description =
-    toPlainText(getChildText(wpt, 'cmt')) ?? readListingContent(content, parseDay).description;
+    toFormattedText(getText(record, 'cmt')) ?? readListingContent(content, parseDay).description;
   const typeImage = cache?.name === 'terracache' ? 'stage' : point.typeImage;
   return {
     ...point,
@@ -170,16 +138,16 @@ function readChild(record: GpxRecord, point: ImportedWaypoint, parentCode: strin
   };
 }
 
-function readPlainWaypoint({ wpt }: GpxRecord, point: ImportedWaypoint): ImportedWaypoint {
-  const description = getChildText(wpt, 'desc');
-  const comment = getChildText(wpt, 'cmt');
+function readPlainWaypoint(record: GpxRecord, point: ImportedWaypoint): ImportedWaypoint {
+  const description = getText(record, 'desc');
+  const comment = getText(record, 'cmt');
   const { coordinates } = point;
   return {
     ...point,
     // GPX does not require a name.
     code: point.code || (coordinates ? `${coordinates.lat.toFixed(5)}, ${coordinates.lon.toFixed(5)}` : ''),
-    description: toPlainText(description),
-    shortDescription: comment === description ? null : toPlainText(comment),
+    description: toFormattedText(description),
+    shortDescription: comment === description ? null : toFormattedText(comment),
   };
 }
 

@@ -128,6 +128,7 @@ export function createDraft(id: string, imported: ImportedWaypoint, now: Date): 
       isFoundByLog: false,
       didNotFind: false,
       pin: 'default',
+      ignored: false,
       customName: null,
       isCorrectedByUser: false,
       isUserCreated: false,

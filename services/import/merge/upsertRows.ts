@@ -5,8 +5,8 @@ import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { SqlDriver, SqlValue } from '../../../types/sql';
 import { yieldToEventLoop } from '../eventLoop';
 
-/** SQLite allows 32,766. */
-const MAX_PARAMETER_COUNT = 10_000;
+/** SQLite allows 32,766. A smaller statement holds the JS thread for less time. */
+const MAX_PARAMETER_COUNT = 4000;
 
 /**
  * Inserts rows, which all have the same keys. A row that conflicts on conflictKeys updates the stored row.

@@ -1,4 +1,7 @@
-import { findTag, TAG_REST_PATTERN } from './markup';
+import { MAX_NESTING_DEPTH } from '../../../config/importLimits';
+import { t } from '../../../locales/i18n';
+import { UserFacingError } from '../../errors';
+import { decodeText, findTag, TAG_REST_PATTERN } from './markup';
 
 export class BrokenXmlError extends Error {
   override name = 'BrokenXmlError';
@@ -28,7 +31,7 @@ export function cutElements(xml: string, pattern: RegExp): { elements: CutElemen
   for (let match; (match = pattern.exec(xml));) {
     const attributeText = match[3] ?? '';
     let content = '';
-    remainder += xml.slice(position, match.index);
+    remainder += xml.slice(position, match.index).trimEnd();
     position = pattern.lastIndex;
     if (!attributeText.endsWith('/>')) {
       const contentEnd = findTag(xml, `</${match[1]}`, position);
@@ -39,4 +42,19 @@ export function cutElements(xml: string, pattern: RegExp): { elements: CutElemen
     elements.push({ localName: match[2] ?? '', attributeText, content });
   }
   return { elements, remainder: remainder + xml.slice(position) };
+}
+
+/** Counts end tags, since unescaped HTML leaves start tags such as <br> open without nesting anything. */
+function assertNestingDepth(content: string): void {
+  let depth = 0;
+  for (const [tagStart] of content.matchAll(/<\/?/g)) {
+    depth = tagStart === '</' ? depth + 1 : Math.max(0, depth - 1);
+    if (depth > MAX_NESTING_DEPTH) throw new UserFacingError(t('import.errors.nestedTooDeeply'));
+  }
+}
+
+/** Returns the decoded content. Markup that its producer did not escape stays in the text. */
+export function getCutText({ content }: CutElement): string {
+  if (content.includes('<')) assertNestingDepth(content);
+  return decodeText(content);
 }

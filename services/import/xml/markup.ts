@@ -5,9 +5,9 @@ const CDATA = { opener: '<![CDATA[', closer: ']]>' };
 const COMMENT = { opener: '<!--', closer: '-->' };
 const NAME_TERMINATORS = ' \t\r\n/>';
 const ATTRIBUTE_PATTERN = /([^\s=]+)\s*=\s*(?:"([^"]*)"|'([^']*)')/g;
-/** The characters that XML 1.0 forbids, and the carriage return. */
-const CONTROL_CHARACTERS = /[\0-\x08\x0B-\x1F\uFFFE\uFFFF]/;
-const FORBIDDEN_CHARACTERS = /[\0-\x08\x0B\x0C\x0E-\x1F\uFFFE\uFFFF]/g;
+/** The control characters that XML 1.0 forbids, and the carriage return. */
+const CONTROL_CHARACTERS = /[\0-\x08\x0B-\x1F]/;
+const FORBIDDEN_CHARACTERS = /[\0-\x08\x0B\x0C\x0E-\x1F]/g;
 /** NUL, and the halves of a surrogate pair, which Android's XML writer emits as two references. */
 const CODE_UNIT_REFERENCES = /&#(?:(0+|5[5-7]\d{3})|x(0+|d[89a-f][\da-f]{2}));/gi;
 
@@ -64,8 +64,12 @@ function decodeCodeUnit(_reference: string, decimal?: string, hexadecimal = ''):
 
 /** Decodes character references, removes forbidden characters, turns line ends into LF, and trims. */
 export function decodeText(escapedText: string): string {
-  let text = decodeXML(escapedText);
-  if (text.includes('\uFFFD')) text = decodeXML(escapedText.replace(CODE_UNIT_REFERENCES, decodeCodeUnit));
+  let text = escapedText;
+  if (text.includes('&')) {
+    // Escaped HTML is mostly these two, and without a JIT replaceAll is three times as fast as decodeXML.
+    text = decodeXML(text.replaceAll('&lt;', '<').replaceAll('&gt;', '>'));
+    if (text.includes('\uFFFD')) text = decodeXML(escapedText.replace(CODE_UNIT_REFERENCES, decodeCodeUnit));
+  }
   if (CONTROL_CHARACTERS.test(text)) text = text.replace(FORBIDDEN_CHARACTERS, '').replace(/\r\n?/g, '\n');
   return text.trim();
 }

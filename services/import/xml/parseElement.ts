@@ -29,6 +29,7 @@ const parser = new XMLParser({
   parseTagValue: false,
   processEntities: false,
   jPath: false,
+  strictReservedNames: false,
   maxNestedTags: MAX_NESTING_DEPTH - 2,
 });
 
