@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { ChildWaypoint } from '../../services/detail/detailService';
 import type { FormulaResult } from '../../services/formulas/evaluateFormula';
+import { splitFormulaLines } from '../../services/formulas/parseFormula';
 import { getDisplayCoordinates, getDisplayName } from '../../services/waypoints/derivedColumns';
 import { useTheme } from '../../style/theme';
-import { formatCoordinates } from '../../utils/coordinates';
+import { formatCoordinates, keepHalvesUnbroken } from '../../utils/coordinates';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
@@ -25,7 +26,8 @@ export function ChildRow({ child, result, onPress, onSetTarget }: ChildRowProps)
   const { colours } = useTheme();
   const name = getDisplayName(child);
   const coordinates = getDisplayCoordinates(child);
-  const position = result ? (result.text ?? child.formula) : coordinates && formatCoordinates(coordinates);
+  const digits = result ? result.text : coordinates && formatCoordinates(coordinates);
+  const position = digits ? keepHalvesUnbroken(digits) : child.formula && splitFormulaLines(child.formula);
   const notices = result?.problem
     ? [t(`formulas.problems.${result.problem.kind}`, { value: result.problem.value })]
     : (result?.warnings ?? []).map((warning) => t(`formulas.warnings.${warning}`));

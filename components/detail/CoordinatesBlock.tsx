@@ -5,7 +5,13 @@ import { View } from 'react-native';
 import type { Waypoint } from '../../database/schema/waypoints';
 import { useCopyText } from '../../hooks/useCopyText';
 import { createThemedStyles, radius, spacing, useTheme } from '../../style/theme';
-import { COORDINATE_FORMATS, formatCoordinates, toCoordinates } from '../../utils/coordinates';
+import {
+  COORDINATE_FORMATS,
+  formatCoordinates,
+  getCoordinatesKey,
+  keepHalvesUnbroken,
+  toCoordinates,
+} from '../../utils/coordinates';
 import { IconButton } from '../ui/IconButton';
 import { MenuSheet } from '../ui/MenuSheet';
 import { Text } from '../ui/Text';
@@ -26,15 +32,15 @@ export function CoordinatesBlock({ waypoint, onEdit }: CoordinatesBlockProps): R
   const corrected = toCoordinates(waypoint.correctedLat, waypoint.correctedLon);
   const displayed = corrected ?? original;
 
-  const copyOptions = [
-    ...(displayed ? COORDINATE_FORMATS : []).map((format) => ({
-      subtitle: t(`detail.coordinates.formats.${format}`),
-      title: displayed ? formatCoordinates(displayed, format) : '',
-    })),
-    ...(corrected && original && formatCoordinates(corrected) !== formatCoordinates(original)
-      ? [{ subtitle: t('detail.coordinates.original'), title: formatCoordinates(original) }]
-      : []),
-  ];
+  const copyOptions = displayed
+    ? COORDINATE_FORMATS.map((format) => ({
+        title: formatCoordinates(displayed, format),
+        subtitle: t(`detail.coordinates.formats.${format}`),
+      }))
+    : [];
+  if (corrected && original && getCoordinatesKey(corrected) !== getCoordinatesKey(original)) {
+    copyOptions.push({ title: formatCoordinates(original), subtitle: t('detail.coordinates.original') });
+  }
 
   return (
     <View style={styles.block}>
@@ -50,7 +56,7 @@ export function CoordinatesBlock({ waypoint, onEdit }: CoordinatesBlockProps): R
           )}
         </Text>
         <Text variant="subhead" colour={corrected ? 'link' : 'text'} isMonospace={displayed !== null}>
-          {displayed ? formatCoordinates(displayed) : t('detail.coordinates.unknown')}
+          {displayed ? keepHalvesUnbroken(formatCoordinates(displayed)) : t('detail.coordinates.unknown')}
         </Text>
         {corrected && original && (
           <>
@@ -58,7 +64,7 @@ export function CoordinatesBlock({ waypoint, onEdit }: CoordinatesBlockProps): R
               {t('detail.coordinates.original')}
             </Text>
             <Text variant="subhead" colour="textMuted" isMonospace>
-              {formatCoordinates(original)}
+              {keepHalvesUnbroken(formatCoordinates(original))}
             </Text>
           </>
         )}

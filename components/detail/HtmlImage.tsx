@@ -33,7 +33,9 @@ export function HtmlImage({ uri, alt }: HtmlImageProps): ReactElement {
     return (
       <Image
         source={{ uri }}
-        alt={title}
+        accessible
+        role="img"
+        aria-label={title}
         resizeMode="contain"
         style={[styles.image, { width, aspectRatio: width / height || 1 }]}
       />

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import type { ScanMatch } from '../../hooks/detail/useScan';
 import { useSettings } from '../../hooks/useSettings';
-import type { ScanResult } from '../../services/detail/scanDescriptions';
+import { formatContext, type ScanResult } from '../../services/detail/scanDescriptions';
 import { spacing } from '../../style/theme';
 import { formatCoordinates } from '../../utils/coordinates';
 import { formatDistance } from '../../utils/formatting';
@@ -34,8 +34,9 @@ export function ScanMatchList({ result, selectedMatches, onChange }: ScanMatchLi
   function renderMatch(match: ScanMatch): ReactElement {
     const isChecked = selectedMatches.includes(match);
     const distanceM = 'formula' in match ? null : match.distanceM;
+    const words = formatContext(match.context);
     const subtitleParts = [
-      match.context && t('scan.context', { words: match.context }),
+      words && t('scan.context', { words }),
       distanceM !== null && t('scan.fromCache', { distance: formatDistance(distanceM, units) }),
     ];
     return (

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { showMessage } from '../../contexts/snackbarStore';
 import { useWaypointForm, type WaypointFormSubject } from '../../hooks/detail/useWaypointForm';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { Banner } from '../ui/Banner';
@@ -26,17 +27,17 @@ export function WaypointEditForm({ title, ...subject }: WaypointEditFormProps): 
   const isOwn = detail?.waypoint.isUserCreated ?? true;
   const coordinatesError = form.touched.coordinates ? form.errors.coordinates : undefined;
 
+  function save(): void {
+    // The field and its error may be scrolled out of view.
+    if (form.errors.coordinates) showMessage(t('detail.edit.checkCoordinates'));
+    void form.submitForm();
+  }
+
   return (
     <Screen
       title={title}
       isForm
-      footer={
-        <Button
-          title={t('common.actions.save')}
-          isLoading={isSaving}
-          onPress={() => void form.submitForm()}
-        />
-      }
+      footer={<Button title={t('common.actions.save')} isLoading={isSaving} onPress={save} />}
     >
       <ScrollContent>
         <TextField

@@ -41,7 +41,8 @@ const ATTRIBUTE_ICONS: Record<string, IconName> = {
 };
 
 export function describeAttribute({ id, name, isOn }: CacheAttribute): { title: string; icon: IconName } {
-  const title = name || id;
+  // The filter's names are shorter than the listings', and are translated.
+  const title = t(`filter.attributeNames.${id}`, { defaultValue: name || id });
   if (!isOn) return { title: t('detail.description.negatedAttribute', { name: title }), icon: 'block' };
   return { title, icon: ATTRIBUTE_ICONS[id] ?? 'check' };
 }

@@ -7,6 +7,7 @@ import { useCorrection } from '../../hooks/formula/useCorrection';
 import { useVariableScopes } from '../../hooks/formula/useVariables';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { evaluateFormula } from '../../services/formulas/evaluateFormula';
+import { splitFormulaLines } from '../../services/formulas/parseFormula';
 import { resolveValues } from '../../services/formulas/variableScopes';
 import { getDisplayCoordinates } from '../../services/waypoints/derivedColumns';
 import { spacing } from '../../style/theme';
@@ -45,7 +46,7 @@ export function ChildFormulaSection({ cache, child, formula }: ChildFormulaSecti
             <>
               <SectionTitle title={t('formulas.title')} />
               <Text variant="subhead" isMonospace selectable>
-                {formula}
+                {splitFormulaLines(formula ?? '')}
               </Text>
               <FormulaResultCard result={result} />
             </>

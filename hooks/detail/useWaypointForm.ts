@@ -56,6 +56,7 @@ export function useWaypointForm({ detail, parent, initialCoordinates }: Waypoint
   );
   const form = useFormik({
     initialValues,
+    validateOnMount: true,
     validate(values) {
       // A stage can be added before it is solved. A waypoint with no cache is only its position.
       const error = validateCoordinatesText(

@@ -41,6 +41,15 @@ test.each([
   expect(await findWaypoint(services, 'GC1AAAA')).toMatchObject(expected);
 });
 
+test('after the user removes their own correction, an import supplies one again', async () => {
+  await services.edits.setCorrectedCoordinates(cacheId, { lat: 52.5, lon: 5 });
+  await services.edits.setCorrectedCoordinates(cacheId, null);
+
+  await importListing();
+
+  expect(await findWaypoint(services, 'GC1AAAA')).toMatchObject({ correctedLat: 52.380001 });
+});
+
 test('a note typed in the detail survives a re-import', async () => {
   await services.edits.setNote(cacheId, 'A = 7');
 

@@ -98,13 +98,10 @@ export function createEditService({
     },
 
     async setCorrectedCoordinates(waypointId, coordinates) {
-      await runTransaction(async (transaction) =>
-        updateWaypoint(
-          transaction,
-          await readWaypoint(transaction, waypointId),
-          getCorrectionColumns(coordinates),
-        ),
-      );
+      await runTransaction(async (transaction) => {
+        const waypoint = await readWaypoint(transaction, waypointId);
+        await updateWaypoint(transaction, waypoint, getCorrectionColumns(waypoint, coordinates));
+      });
       changes.publish('waypoints');
     },
 

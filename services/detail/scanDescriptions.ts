@@ -11,12 +11,19 @@ import { extractText } from '../../utils/html';
 import { findFormulas, getFormulaKey } from '../formulas/findFormulas';
 import type { WaypointDetail } from './detailService';
 
-const CONTEXT_LENGTH = 48;
+const PRECEDING_LENGTH = 48;
+const FOLLOWING_LENGTH = 80;
+const SENTENCE_BREAK = /\n|(?<=[.!?])\s/;
+
+/** The words around a match, within its sentence. */
+export interface MatchContext {
+  before: string;
+  after: string;
+}
 
 export interface ScannedPosition {
   coordinates: Coordinates;
-  /** The words before the match. */
-  context: string;
+  context: MatchContext;
   /** From the cache. null when the cache has no position. */
   distanceM: number | null;
   /** False for a position that is far off, or is the cache's own. */
@@ -25,7 +32,7 @@ export interface ScannedPosition {
 
 export interface ScannedFormula {
   formula: string;
-  context: string;
+  context: MatchContext;
 }
 
 export interface ScanResult {
@@ -37,12 +44,27 @@ export interface ScanResult {
   omittedCount: number;
 }
 
-/** Returns the end of the last sentence or line before index, cut at a word. */
-function getContext(text: string, index: number): string {
-  const precedingText = text.slice(Math.max(0, index - CONTEXT_LENGTH), index).trimEnd();
-  const sentence = precedingText.split(/\n|(?<=[.!?]) /).pop() ?? '';
-  const isCut = index > CONTEXT_LENGTH && sentence === precedingText;
-  return isCut ? `…${sentence.replace(/^\S* /, '')}` : sentence.trim();
+/** Drops the word that a length limit cuts. A label on the line above counts as the words before. */
+function getContext(text: string, { index, endIndex }: { index: number; endIndex: number }): MatchContext {
+  const precedingText = text.slice(Math.max(0, index - PRECEDING_LENGTH), index);
+  const followingText = text.slice(endIndex, endIndex + FOLLOWING_LENGTH);
+  const before =
+    precedingText
+      .replace(/(?<![.!?\d])\n$/, '')
+      .split(SENTENCE_BREAK)
+      .pop() ?? '';
+  const after = followingText.split(SENTENCE_BREAK)[0] ?? '';
+  return {
+    before: (before.length >= PRECEDING_LENGTH - 1 ? before.replace(/^\S*/, '') : before).trim(),
+    after: (after.length === FOLLOWING_LENGTH ? after.replace(/\S*$/, '') : after)
+      .replace(/^[\s.,;:]+/, '')
+      .trim(),
+  };
+}
+
+/** Puts an ellipsis in place of the match. Returns '' when no words surround it. */
+export function formatContext({ before, after }: MatchContext): string {
+  return before || after ? `${before} … ${after}`.trim() : '';
 }
 
 function getDescriptionText({ details }: WaypointDetail): string {
@@ -74,15 +96,15 @@ export function scanDescriptions(detail: WaypointDetail): ScanResult {
   );
   const newFormulas = allFormulas.filter(({ formula }) => !formulaKeys.has(getFormulaKey(formula)));
 
-  const positions = newPositions.slice(0, MAX_SCAN_RESULT_COUNT).map(({ coordinates, index }) => {
+  const positions = newPositions.slice(0, MAX_SCAN_RESULT_COUNT).map(({ coordinates, ...range }) => {
     const distanceM = cachePosition && getDistanceM(cachePosition, coordinates);
     const isSuggested =
       (distanceM ?? 0) <= FAR_FROM_CACHE_M && !cacheKeys.includes(getCoordinatesKey(coordinates));
-    return { coordinates, context: getContext(text, index), distanceM, isSuggested };
+    return { coordinates, context: getContext(text, range), distanceM, isSuggested };
   });
   const formulas = newFormulas
     .slice(0, MAX_SCAN_RESULT_COUNT)
-    .map(({ formula, index }) => ({ formula, context: getContext(text, index) }));
+    .map(({ formula, ...range }) => ({ formula, context: getContext(text, range) }));
   const newCount = newPositions.length + newFormulas.length;
   return {
     positions,

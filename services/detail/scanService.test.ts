@@ -27,11 +27,15 @@ test('a plain-text description is not read as HTML', async () => {
 
 test('a position has its context and its distance from the cache', async () => {
   const { result } = await scanDescription(
-    '<p>A short walk. Leave the <b>car</b> at N 52° 22.300 E 004° 53.400</p>',
+    '<p>A short walk. Leave the <b>car</b> at N 52° 22.300 E 004° 53.400, by the gate. Walk north.</p>',
   );
 
   expect(result.positions).toMatchObject([
-    { context: 'Leave the car at', distanceM: expect.closeTo(185.3, 1), isSuggested: true },
+    {
+      context: { before: 'Leave the car at', after: 'by the gate.' },
+      distanceM: expect.closeTo(185.3, 1),
+      isSuggested: true,
+    },
   ]);
 });
 

@@ -8,6 +8,7 @@ import { writeFormula } from '../formulas/updateFormulaPositions';
 import type { ServiceContext } from '../ServiceContext';
 import type { DetailService } from './detailService';
 import {
+  formatContext,
   type ScannedFormula,
   type ScannedPosition,
   scanDescriptions,
@@ -55,9 +56,9 @@ export function createScanService(
           await insertUserWaypoint(transaction, {
             id,
             parent,
-            ...describeChild(match.context, childCount + index + 1),
+            ...describeChild(match.context.before, childCount + index + 1),
             coordinates: 'coordinates' in match ? match.coordinates : null,
-            description: match.context && `${match.context} …`,
+            description: formatContext(match.context),
           });
           if ('formula' in match) await writeFormula(transaction, id, match.formula);
         }

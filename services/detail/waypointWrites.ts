@@ -35,17 +35,18 @@ export async function updateWaypoint(
     .where(eq(waypoints.id, waypoint.id));
 }
 
-export function getCorrectionColumns(coordinates: Coordinates | null): Partial<Waypoint> {
+/** Removing an imported correction keeps it removed. Removing the user's own lets imports supply one again. */
+export function getCorrectionColumns(waypoint: Waypoint, coordinates: Coordinates | null): Partial<Waypoint> {
   return {
     correctedLat: coordinates?.lat ?? null,
     correctedLon: coordinates?.lon ?? null,
-    isCorrectedByUser: true,
+    isCorrectedByUser: coordinates !== null || !waypoint.isCorrectedByUser,
   };
 }
 
 /** An import overwrites the lat and lon of its own waypoint, so there the user's position is a correction. */
 export function getPositionColumns(waypoint: Waypoint, coordinates: Coordinates | null): Partial<Waypoint> {
-  if (!waypoint.isUserCreated) return getCorrectionColumns(coordinates);
+  if (!waypoint.isUserCreated) return getCorrectionColumns(waypoint, coordinates);
   return {
     lat: coordinates?.lat ?? null,
     lon: coordinates?.lon ?? null,

@@ -11,6 +11,7 @@ import {
 export interface FormulaMatch {
   formula: string;
   index: number;
+  endIndex: number;
 }
 
 /** Degrees need a digit or a degree sign, and the minutes' point must be near. Prose in capitals has neither. */
@@ -52,7 +53,7 @@ export function findFormulas(normalizedText: string): FormulaMatch[] {
     if (!hasVariables(formula)) continue;
     endIndex = index + formula.length;
     const key = getFormulaKey(formula);
-    if (!matchesByKey.has(key)) matchesByKey.set(key, { formula, index });
+    if (!matchesByKey.has(key)) matchesByKey.set(key, { formula, index, endIndex });
   }
   return [...matchesByKey.values()];
 }

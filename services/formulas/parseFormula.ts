@@ -52,6 +52,12 @@ export function maskGroups(text: string): string {
   });
 }
 
+function matchFormula(normalizedText: string): RegExpExecArray | null {
+  return normalizedText.length <= MAX_FORMULA_LENGTH
+    ? FORMULA_PATTERN.exec(maskGroups(normalizedText))
+    : null;
+}
+
 function parseHalf([
   hemisphere = '',
   degreesText = '',
@@ -70,7 +76,7 @@ function parseHalf([
 /** Returns null when text is not a position in degrees and decimal minutes whose parts are expressions. */
 export function parseFormula(text: string): ParsedFormula | null {
   const formula = normalizeNotation(text).trim();
-  const match = formula.length <= MAX_FORMULA_LENGTH && FORMULA_PATTERN.exec(maskGroups(formula));
+  const match = matchFormula(formula);
   if (!match) return null;
 
   let offset = 0;
@@ -83,4 +89,13 @@ export function parseFormula(text: string): ParsedFormula | null {
     .flatMap((half) => [half.degrees, half.minutes, half.decimals])
     .flatMap((expression) => expression.variableNames);
   return { latitude, longitude, variableNames: [...new Set(variableNames)].sort() };
+}
+
+/** For display: puts the longitude on a line of its own. Returns text unchanged when it is no formula. */
+export function splitFormulaLines(text: string): string {
+  const formula = normalizeNotation(text).trim();
+  const match = matchFormula(formula);
+  if (!match) return text;
+  const offset = match.slice(1, 8).join('').length;
+  return `${formula.slice(0, offset).trimEnd()}\n${formula.slice(offset)}`;
 }

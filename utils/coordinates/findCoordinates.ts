@@ -11,6 +11,7 @@ export type CoordinatesResult =
 export interface CoordinatesMatch {
   coordinates: Coordinates;
   index: number;
+  endIndex: number;
 }
 
 type Candidate = CoordinatesResult & { index: number; endIndex: number };
@@ -77,10 +78,10 @@ export function getCoordinatesKey({ lat, lon }: Coordinates): string {
 /** Returns the distinct valid positions in normalizedText. reference resolves the hemisphere "O". */
 export function findCoordinates(normalizedText: string, reference: Coordinates | null): CoordinatesMatch[] {
   const matchesByKey = new Map<string, CoordinatesMatch>();
-  for (const { coordinates, index } of findCandidates(normalizedText, PROSE_PATTERNS, reference)) {
+  for (const { coordinates, index, endIndex } of findCandidates(normalizedText, PROSE_PATTERNS, reference)) {
     if (!coordinates) continue;
     const key = getCoordinatesKey(coordinates);
-    if (!matchesByKey.has(key)) matchesByKey.set(key, { coordinates, index });
+    if (!matchesByKey.has(key)) matchesByKey.set(key, { coordinates, index, endIndex });
   }
   return [...matchesByKey.values()];
 }

@@ -32,3 +32,8 @@ export function formatCoordinates({ lat, lon }: Coordinates, format: CoordinateF
 export function toCoordinates(lat: number | null, lon: number | null): Coordinates | null {
   return lat === null || lon === null ? null : { lat, lon };
 }
+
+/** For display only: a line can then break between the latitude and the longitude, and nowhere else. */
+export function keepHalvesUnbroken(formattedText: string): string {
+  return formattedText.replace(/ (?![EWO] )/g, '\u00a0');
+}

@@ -12,6 +12,7 @@ export {
   COORDINATE_FORMATS,
   type CoordinateFormat,
   formatCoordinates,
+  keepHalvesUnbroken,
   toCoordinates,
 } from './formatCoordinates';
 export { normalizeNotation } from './normalizeNotation';
