@@ -154,7 +154,7 @@ export function LogsScreen(): ReactElement {
               listing={listing}
               selectedIds={logIds}
               onToggle={selection.toggle}
-              onWriteDrafts={() => navigation.push('SharedLogText', { logIds: listing.draftIds })}
+
               onEndReached={() => listing.entries.length === limit && setLimit(limit + LOG_PAGE_SIZE)}
             />
           )

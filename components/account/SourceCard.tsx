@@ -1,4 +1,3 @@
-import { formatDistanceToNowStrict } from 'date-fns/formatDistanceToNowStrict';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +7,7 @@ import type { Source } from '../../database/schema/sources';
 import { useSourceConnection } from '../../hooks/sources/useSourceConnection';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { spacing } from '../../style/theme';
+import { formatJobTime } from '../job/jobAppearance';
 import { Badge } from '../ui/Badge';
 import { Button, type ButtonProps } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
@@ -42,7 +42,7 @@ export function SourceCard({ source, isSessionExpired }: SourceCardProps): React
     if (!isAvailable) return t('accounts.unavailableHint');
     if (!hasAccount) return t('accounts.statuses.notConnected');
     if (status === 'error') return t(isSessionExpired ? 'accounts.session.expired' : 'accounts.revoked');
-    const time = lastSync && formatDistanceToNowStrict(lastSync, { addSuffix: true });
+    const time = lastSync && formatJobTime(lastSync);
     return time ? t('accounts.synced', { account: accountName, time }) : accountName;
   }
 

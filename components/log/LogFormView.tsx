@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { MAX_LOG_PASSWORD_LENGTH } from '../../config/logs';
 import { askForConfirmation } from '../../contexts/dialogStore';
@@ -52,6 +52,12 @@ export function LogFormView({ title, form }: LogFormViewProps): ReactElement {
     void formik.setValues({ ...values, ...changes });
   }
 
+  function submitForm(): void {
+    // The keyboard could cover a field's error.
+    Keyboard.dismiss();
+    formik.handleSubmit();
+  }
+
   function appendText(paragraph: string): void {
     void formik.setValues((current) => ({ ...current, text: appendParagraph(current.text, paragraph) }));
   }
@@ -72,7 +78,7 @@ export function LogFormView({ title, form }: LogFormViewProps): ReactElement {
       isForm
       footer={
         <ButtonRow>
-          <Button title={t('logs.form.save')} isLoading={isSaving} onPress={formik.handleSubmit} />
+          <Button title={t('logs.form.save')} isLoading={isSaving} onPress={submitForm} />
           {isSentOnSave(form) && (
             <Button
               title={t('logs.form.saveDraft')}
@@ -118,6 +124,18 @@ export function LogFormView({ title, form }: LogFormViewProps): ReactElement {
         />
         <Divider />
         <View style={styles.block}>
+          {values.type === 'found' && hasPasswordField(form) && (
+            <TextField
+              label={t('logs.form.password')}
+              hint={t('logs.form.passwordHint')}
+              autoCapitalize="none"
+              autoCorrect={false}
+              maxLength={MAX_LOG_PASSWORD_LENGTH}
+              value={values.password}
+              error={errors.password}
+              onChangeText={formik.handleChange('password')}
+            />
+          )}
           <TextField
             label={t('logs.form.text')}
             isLabelHidden
@@ -134,18 +152,6 @@ export function LogFormView({ title, form }: LogFormViewProps): ReactElement {
               <Chip title={t('logs.form.reuseLast')} icon="history" onPress={() => appendText(lastLogText)} />
             )}
           </ChipGroup>
-          {values.type === 'found' && hasPasswordField(form) && (
-            <TextField
-              label={t('logs.form.password')}
-              hint={t('logs.form.passwordHint')}
-              autoCapitalize="none"
-              autoCorrect={false}
-              maxLength={MAX_LOG_PASSWORD_LENGTH}
-              value={values.password}
-              error={errors.password}
-              onChangeText={formik.handleChange('password')}
-            />
-          )}
         </View>
         {values.type === 'found' && (
           <>

@@ -17,7 +17,7 @@ interface LogListProps {
   /** null when the list is not selecting. */
   selectedIds: string[] | null;
   onToggle: (logId: string) => void;
-  onWriteDrafts: () => void;
+
   onEndReached: () => void;
 }
 
@@ -25,13 +25,7 @@ function isSameDay(first: LogEntry, second: LogEntry | undefined): boolean {
   return second !== undefined && getLogDay(first.log) === getLogDay(second.log);
 }
 
-export function LogList({
-  listing,
-  selectedIds,
-  onToggle,
-  onWriteDrafts,
-  onEndReached,
-}: LogListProps): ReactElement {
+export function LogList({ listing, selectedIds, onToggle, onEndReached }: LogListProps): ReactElement {
   const [menuLogId, setMenuLogId] = useState<string | null>(null);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const { entries } = listing;
@@ -52,7 +46,7 @@ export function LogList({
         onEndReached={onEndReached}
         ListHeaderComponent={
           <View style={styles.notice}>
-            <LogListNotice listing={listing} onWriteDrafts={onWriteDrafts} />
+            <LogListNotice listing={listing} />
           </View>
         }
         renderItem={({ item, index }) => (

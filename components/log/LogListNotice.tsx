@@ -10,23 +10,25 @@ import { Banner } from '../ui/Banner';
 
 interface LogListNoticeProps {
   listing: LogListing;
-  onWriteDrafts: () => void;
 }
 
 /** Says why logs are not going out, or that drafts need a text. */
-export function LogListNotice({ listing, onWriteDrafts }: LogListNoticeProps): ReactElement | null {
+export function LogListNotice({ listing }: LogListNoticeProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
-  const { entries, draftIds, nextAttemptTime } = listing;
+  const { entries, drafts, nextAttemptTime } = listing;
 
-  if (draftIds.length > 0) {
+  if (drafts) {
     return (
       <Banner
         icon="edit-note"
         tone="primary"
-        message={t('logs.notices.drafts', { count: draftIds.length })}
-        action={{ title: t('logs.notices.writeDrafts'), onPress: onWriteDrafts }}
+        message={t(`logs.notices.drafts.${drafts.type}`, { count: drafts.logIds.length })}
+        action={{
+          title: t('logs.notices.writeDrafts'),
+          onPress: () => navigation.push('SharedLogText', { logIds: drafts.logIds }),
+        }}
       />
     );
   }

@@ -7,6 +7,7 @@ import type { LogEntry } from '../../services/logs/logQueries';
 import { isSendable } from '../../services/logs/sendRules';
 import { getDisplayName } from '../../services/waypoints/derivedColumns';
 import { createThemedStyles, radius, spacing } from '../../style/theme';
+import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { ChipGroup } from '../ui/ChipGroup';
@@ -56,6 +57,9 @@ export function SharedTextForm({ entries, initialText }: SharedTextFormProps): R
       }
     >
       <ScrollContent>
+        {entries.some(({ log }) => log.type !== oldest?.log.type) && (
+          <Banner icon="warning-amber" message={t('logs.sharedText.mixedTypes')} />
+        )}
         <ChipGroup>
           <TemplateChip onSelect={(templateText) => setText(appendParagraph(text, templateText))} />
         </ChipGroup>

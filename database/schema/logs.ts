@@ -60,6 +60,8 @@ export const unsavedLogForms = sqliteTable(
   (table) => [index('unsaved_log_forms_waypoint').on(table.waypointId)],
 );
 
+export type UnsavedLogForm = typeof unsavedLogForms.$inferSelect;
+
 export const logTemplates = sqliteTable('log_templates', {
   id: text().primaryKey(),
   name: text().notNull(),

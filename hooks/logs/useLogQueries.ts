@@ -1,7 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import type { LogEntry } from '../../services/logs/logQueries';
-import type { LogGroup, LogStatus } from '../../types/log';
+import type { LogService } from '../../services/logs/logService';
+import { LOG_TYPES, type LogGroup, type LogStatus, type LogType } from '../../types/log';
 import { useServiceQuery } from '../useServiceQuery';
 
 /** Deleting a waypoint deletes its logs. */
@@ -10,9 +11,18 @@ const LOG_TOPICS = ['logs', 'waypoints'] as const;
 export interface LogListing {
   group: LogGroup;
   entries: LogEntry[];
-  draftIds: string[];
+  /** The drafts with no text, of one type, because a text for finds does not suit the others. */
+  drafts: { type: LogType; logIds: string[] } | null;
   sendingLogId: string | null;
   nextAttemptTime: Date | null;
+}
+
+async function findDrafts(logs: LogService): Promise<LogListing['drafts']> {
+  for (const type of LOG_TYPES) {
+    const logIds = await logs.listDraftIds(type);
+    if (logIds.length > 0) return { type, logIds };
+  }
+  return null;
 }
 
 export function useLogListing(group: LogGroup, limit: number): UseQueryResult<LogListing> {
@@ -23,7 +33,7 @@ export function useLogListing(group: LogGroup, limit: number): UseQueryResult<Lo
     load: async ({ logs }) => ({
       group,
       entries: await logs.list(group, limit),
-      draftIds: group === 'local' ? await logs.listDraftIds() : [],
+      drafts: group === 'local' ? await findDrafts(logs) : null,
       sendingLogId: logs.getSendingLogId(),
       nextAttemptTime: await logs.getNextAttemptTime(),
     }),

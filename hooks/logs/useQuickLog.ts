@@ -18,7 +18,7 @@ export function useQuickLog(waypointId: string): (type: QuickLogType) => void {
   const navigation = useAppNavigation();
 
   async function undoLog(logId: string): Promise<void> {
-    await logs.remove([logId]);
+    await logs.undoQuickLog(logId);
     setNextTargetOffer(null);
     showMessage(t('logs.quick.undone'));
   }

@@ -4,10 +4,12 @@ import type { Database } from '../../database/connection';
 import { logs } from '../../database/schema/logs';
 import type { LogGroup } from '../../types/log';
 import { updateLog } from './logAttempts';
+import { deleteUnsavedForm } from './logFormService';
 import { type LogEntry, listLogEntries, matchLogGroup, matchLogIds } from './logQueries';
 import { endFailurePause } from './queuePause';
 import { findMissingFields, getPendingColumns, isSendable, isWaitingForAccount } from './sendRules';
 import { countAllFinds, fillTemplate } from './templateText';
+import { updateWaypointFlags } from './waypointFlags';
 
 /** A group stands for Send all, which skips exported logs and those that need a review. */
 export type LogSelection = { logIds: string[] } | { group: LogGroup };
@@ -81,4 +83,11 @@ export async function applyTextToLogs(
     await updateLog(transaction, log.id, { text: filledText });
   }
   return entries.length;
+}
+
+export async function deleteLogs(transaction: Database, logIds: string[]): Promise<void> {
+  for (const log of await transaction.delete(logs).where(matchLogIds(logIds)).returning()) {
+    await updateWaypointFlags(transaction, log.waypointId, log.type, null);
+    await deleteUnsavedForm(transaction, log.id);
+  }
 }

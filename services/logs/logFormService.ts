@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import type { Database } from '../../database/connection';
-import { type Log, logs, unsavedLogForms } from '../../database/schema/logs';
+import { type Log, logs, type UnsavedLogForm, unsavedLogForms } from '../../database/schema/logs';
 import { t } from '../../locales/i18n';
 import type { LogFormValues, LogStatus } from '../../types/log';
 import { createLogTime, getLogDay, type LogTime } from '../../utils/logTime';
@@ -66,7 +66,7 @@ function isDraftOfThisVisit(log: Log): boolean {
   return log.status === 'local' && log.text === '' && (log.type === 'found' || isToday);
 }
 
-async function findUnsavedForm(database: Database, key: string) {
+export async function findUnsavedForm(database: Database, key: string): Promise<UnsavedLogForm | undefined> {
   return database.select().from(unsavedLogForms).where(eq(unsavedLogForms.key, key)).get();
 }
 

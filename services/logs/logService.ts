@@ -7,8 +7,15 @@ import type { LogGroup, LogStatus, LogType } from '../../types/log';
 import { createLogTime, getLogDay } from '../../utils/logTime';
 import { UserFacingError } from '../errors';
 import type { ServiceContext } from '../ServiceContext';
-import { applyTextToLogs, type LogSelection, planSend, queueLogs, type SendResult } from './bulkActions';
-import { deleteUnsavedForm } from './logFormService';
+import {
+  applyTextToLogs,
+  deleteLogs,
+  type LogSelection,
+  planSend,
+  queueLogs,
+  type SendResult,
+} from './bulkActions';
+import { findUnsavedForm } from './logFormService';
 import {
   countLogsByStatus,
   getLogSubject,
@@ -25,10 +32,11 @@ import { getRemainingPauseMs } from './queuePause';
 import { LOCAL_COLUMNS } from './sendRules';
 import { updateWaypointFlags } from './waypointFlags';
 
+const IS_EMPTY_DRAFT = and(eq(logs.status, 'local'), eq(logs.text, ''));
+
 export interface QuickLogResult {
   logId: string;
-  /** The cache's id, also when the tap was on its child. */
-  waypointId: string;
+
   /** False when the visit already had this log, which is then left as it is. */
   isNew: boolean;
 }
@@ -37,7 +45,7 @@ export interface LogService extends LogQueue {
   list(group: LogGroup, limit: number): Promise<LogEntry[]>;
   listIds(group: LogGroup): Promise<string[]>;
   /** Returns the local logs that have no text. */
-  listDraftIds(): Promise<string[]>;
+  listDraftIds(type: LogType): Promise<string[]>;
   listByIds(logIds: string[]): Promise<LogEntry[]>;
   listForWaypoint(waypointId: string): Promise<Log[]>;
   countByStatus(): Promise<Record<LogStatus, number>>;
@@ -46,6 +54,8 @@ export interface LogService extends LogQueue {
   getNextAttemptTime(): Promise<Date | null>;
   /** Stores a local draft with no text. */
   logQuickly(waypointId: string, type: Exclude<LogType, 'note'>): Promise<QuickLogResult>;
+  /** Deletes a one-tap draft, unless the user has typed a text for it since. */
+  undoQuickLog(logId: string): Promise<void>;
   findNextTarget(waypointId: string, filter: WaypointFilter): Promise<NextTarget | null>;
   /** Returns what send would do, and changes nothing. */
   previewSend(selection: LogSelection): Promise<SendResult>;
@@ -71,8 +81,8 @@ export function createLogService(context: ServiceContext): LogService {
     ...queue,
     list: (group, limit) => listLogEntries(database, matchLogGroup(group), limit),
     listIds: (group) => listLogIds(database, matchLogGroup(group)),
-    listDraftIds: () =>
-      listLogIds(database, and(matchLogGroup('local'), eq(logs.text, ''), isNull(logs.exportedAt))),
+    listDraftIds: (type) =>
+      listLogIds(database, and(IS_EMPTY_DRAFT, eq(logs.type, type), isNull(logs.exportedAt))),
     listByIds: (logIds) => listLogEntries(database, matchLogIds(logIds)),
     listForWaypoint: (waypointId) => listLogsOfWaypoint(database, waypointId),
     countByStatus: () => countLogsByStatus(database),
@@ -90,15 +100,25 @@ export function createLogService(context: ServiceContext): LogService {
         const existingLog = (await listLogsOfWaypoint(transaction, waypointId)).find(
           (log) => log.type === type && (type === 'found' || getLogDay(log) === getLogDay(time)),
         );
-        if (existingLog) return { logId: existingLog.id, waypointId, isNew: false };
+        if (existingLog) return { logId: existingLog.id, isNew: false };
 
         const id = context.platform.createUuid();
         await transaction.insert(logs).values({ id, waypointId, type, ...time, text: '', status: 'local' });
         await updateWaypointFlags(transaction, waypointId, null, type);
-        return { logId: id, waypointId, isNew: true };
+        return { logId: id, isNew: true };
       });
       changes.publish('logs', 'waypoints', 'lists');
       return result;
+    },
+
+    async undoQuickLog(logId) {
+      await runTransaction(async (transaction) => {
+        const isEmpty = (await transaction.$count(logs, and(eq(logs.id, logId), IS_EMPTY_DRAFT))) > 0;
+        if (!isEmpty || (await findUnsavedForm(transaction, logId)))
+          throw new UserFacingError(t('logs.errors.draftWritten'));
+        await deleteLogs(transaction, [logId]);
+      });
+      changes.publish('logs', 'waypoints', 'lists');
     },
 
     findNextTarget: (waypointId, filter) => findNextTarget(context, waypointId, filter),
@@ -133,10 +153,7 @@ export function createLogService(context: ServiceContext): LogService {
     async remove(logIds) {
       await runTransaction(async (transaction) => {
         assertNotSending(logIds);
-        for (const log of await transaction.delete(logs).where(matchLogIds(logIds)).returning()) {
-          await updateWaypointFlags(transaction, log.waypointId, log.type, null);
-          await deleteUnsavedForm(transaction, log.id);
-        }
+        await deleteLogs(transaction, logIds);
       });
       changes.publish('logs', 'waypoints', 'lists');
     },

@@ -57,11 +57,19 @@ describe('one tap', () => {
     expect(await services.logs.listForWaypoint(trailIds[0])).toHaveLength(1);
   });
 
+  test('is not undone after the user has started its text', async () => {
+    const { logId } = await services.logs.logQuickly(trailIds[0], 'found');
+    const form = await services.logForms.open(trailIds[0]);
+    await services.logForms.storeUnsaved(form, { ...form.savedValues, text: 'Half a sent' });
+
+    await expect(services.logs.undoQuickLog(logId)).rejects.toThrow('This log has your text now');
+  });
+
   test('on Did not find marks the cache until it is undone', async () => {
     const { logId } = await services.logs.logQuickly(trailIds[0], 'didNotFind');
     expect((await findWaypoint(services, 'GC1T01')).didNotFind).toBe(true);
 
-    await services.logs.remove([logId]);
+    await services.logs.undoQuickLog(logId);
 
     expect((await findWaypoint(services, 'GC1T01')).didNotFind).toBe(false);
   });

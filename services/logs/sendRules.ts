@@ -21,7 +21,9 @@ export function isSendable({ log, source }: Pick<LogEntry, 'log' | 'source'>): b
 
 /** True for a pending log that the queue skips until its own account is connected. */
 export function isWaitingForAccount({ log, source }: Pick<LogEntry, 'log' | 'source'>): boolean {
-  return log.status === 'pending' && (source?.status !== 'connected' || source.accountId !== log.accountId);
+  const isReady =
+    source?.status === 'connected' && source.supportsLiveLogging && source.accountId === log.accountId;
+  return log.status === 'pending' && !isReady;
 }
 
 export function mayBePosted(log: Log): boolean {
