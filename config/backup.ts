@@ -12,4 +12,3 @@ export const BACKUP_TIME_KEY = 'backupCreatedAt';
 /** Holds the copy of the chosen backup from its validation until the restore ends. */
 export const STAGING_DIRECTORY = 'restore';
 export const STAGED_BACKUP_PATH = `${STAGING_DIRECTORY}/staged.db`;
-export const RESTORED_FILE_DIRECTORY = 'restored';

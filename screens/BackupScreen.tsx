@@ -31,9 +31,6 @@ export function BackupScreen(): ReactElement {
       <QueryState query={summaryQuery}>
         {({ counts, backedUpAt }) => (
           <ScrollContent>
-            {restore.errorMessage && (
-              <Banner icon="error-outline" tone="danger" message={restore.errorMessage} />
-            )}
             {backup.error && (
               <Banner
                 icon="error-outline"
@@ -60,6 +57,9 @@ export function BackupScreen(): ReactElement {
                 <Button title={t('backup.create.action')} icon="ios-share" onPress={backup.mutate} />
               </View>
             </Section>
+            {restore.errorMessage && (
+              <Banner icon="error-outline" tone="danger" message={restore.errorMessage} />
+            )}
             <Section title={t('backup.restore.title')} footnote={t('backup.restore.footnote')}>
               <Row
                 icon="settings-backup-restore"

@@ -37,7 +37,7 @@ export function CountComparison({ current, backup }: CountComparisonProps): Reac
             <Text colour="textMuted" style={styles.count}>
               {formatCount(current[name])}
             </Text>
-            <Text weight="600" style={styles.count}>
+            <Text weight="700" style={styles.count}>
               {formatCount(backup[name])}
             </Text>
           </View>

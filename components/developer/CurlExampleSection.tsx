@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useCopyText } from '../../hooks/useCopyText';
 import { createThemedStyles, radius, spacing } from '../../style/theme';
 import type { RemoteApiCall } from '../../types/settings';
-import { formatCurlExample, maskToken } from '../../utils/remoteApiText';
+import { formatCurlExample } from '../../utils/remoteApiText';
 import { Button } from '../ui/Button';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
@@ -26,7 +26,7 @@ export function CurlExampleSection({ baseUrl, call, token }: CurlExampleSectionP
       <View style={styles.content}>
         <View style={styles.command}>
           <Text variant="caption" isMonospace>
-            {formatCurlExample(baseUrl, call, maskToken(token))}
+            {formatCurlExample(baseUrl, call, t('developer.example.tokenPlaceholder'))}
           </Text>
         </View>
         <Button

@@ -1,23 +1,16 @@
 import { Mutex } from 'async-mutex';
 import { format } from 'date-fns/format';
 
-import {
-  BACKUP_EXTENSION,
-  BACKUP_TIME_KEY,
-  STAGED_BACKUP_PATH,
-  STAGING_DIRECTORY,
-} from '../../config/backup';
+import { BACKUP_EXTENSION, BACKUP_TIME_KEY, STAGING_DIRECTORY } from '../../config/backup';
 import type { ExternalFile } from '../../platform/files';
-import { CHANGE_TOPICS } from '../changes';
 import { reportError } from '../errors';
 import { getExportPath } from '../export/outputFiles';
 import type { LogServices } from '../logs';
 import type { ServiceContext } from '../ServiceContext';
 import { writeStoredValue } from '../settings/storedValues';
 import { type DataSummary, readDataSummary } from './dataSummary';
-import { deleteUnusedFiles, extractOverlayFiles, listFilePaths } from './overlayFiles';
-import { replaceTables } from './replaceTables';
-import { type RestorePreview, stageBackup, withStagedDatabase } from './stagedBackup';
+import { restoreStagedBackup } from './restoreBackup';
+import { type RestorePreview, stageBackup } from './stagedBackup';
 import { writeBackup } from './writeBackup';
 
 export interface BackupService {
@@ -36,16 +29,15 @@ export interface BackupServices {
 }
 
 export function createBackupServices(context: ServiceContext, { logs }: LogServices): BackupServices {
-  const { database, changes, jobRunner } = context;
-  const { files, backupStorage } = context.platform;
+  const { database, changes } = context;
+  const { files } = context.platform;
   const mutex = new Mutex();
   let isRestorePrepared = false;
 
   /** Never rejects, because it also runs after a restore has been committed. */
-  async function deleteRestoreFiles(previousPaths: string[] = []): Promise<void> {
+  async function deleteStagedBackup(): Promise<void> {
     isRestorePrepared = false;
     await files.deletePath(STAGING_DIRECTORY).catch(reportError);
-    await deleteUnusedFiles(context, previousPaths).catch(reportError);
   }
 
   async function shareBackup(): Promise<void> {
@@ -63,39 +55,25 @@ export function createBackupServices(context: ServiceContext, { logs }: LogServi
       isRestorePrepared = true;
       return preview;
     } catch (error) {
-      await deleteRestoreFiles();
+      await deleteStagedBackup();
       throw error;
     }
   }
 
-  async function replaceData(fileName: string): Promise<void> {
-    await withStagedDatabase(context, fileName, (staged) => extractOverlayFiles(context, staged));
-    await logs.runWhileSendingPaused(async () => {
-      await jobRunner.cancelAll();
-      await context.runExclusive((driver) => replaceTables(driver, fileName));
-    });
-  }
-
   async function restore(): Promise<void> {
     if (!isRestorePrepared) throw new Error('restore requires a successful prepareRestore');
-    const previousPaths = await listFilePaths(context);
-    try {
-      await backupStorage.withDatabaseFile(STAGED_BACKUP_PATH, replaceData);
-      changes.publish(...CHANGE_TOPICS);
-    } finally {
-      await deleteRestoreFiles(previousPaths);
-    }
+    await restoreStagedBackup(context, logs).finally(deleteStagedBackup);
   }
 
   // Removes what a restore left behind when the app was killed.
-  context.onStart(() => deleteRestoreFiles());
+  context.onStart(deleteStagedBackup);
 
   return {
     backups: {
       getSummary: () => readDataSummary(database),
       shareBackup: () => mutex.runExclusive(shareBackup),
       prepareRestore: (file) => mutex.runExclusive(() => prepareRestore(file)),
-      cancelRestore: () => mutex.runExclusive(() => deleteRestoreFiles()),
+      cancelRestore: () => mutex.runExclusive(deleteStagedBackup),
       restore: () => mutex.runExclusive(restore),
     },
   };

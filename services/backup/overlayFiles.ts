@@ -1,13 +1,15 @@
-import { eq } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 
-import { FILE_CHUNK_BYTES, FILE_CHUNKS_TABLE, RESTORED_FILE_DIRECTORY } from '../../config/backup';
-import type { DatabaseConnection } from '../../database/connection';
-import { importFiles } from '../../database/schema/files';
+import { FILE_CHUNK_BYTES, FILE_CHUNKS_TABLE } from '../../config/backup';
+import type { Database, DatabaseConnection } from '../../database/connection';
+import { type ImportFile, importFiles } from '../../database/schema/files';
 import type { FileReader, FileStorage } from '../../platform/files';
 import type { SqlDriver } from '../../types/sql';
 import { reportError } from '../errors';
 import { writeFile } from '../export/outputFiles';
-import type { ServiceContext } from '../ServiceContext';
+import { IMPORT_DIRECTORY } from '../import/storedFiles';
+
+export type StoredFile = Pick<ImportFile, 'id' | 'path'>;
 
 export const CREATE_FILE_CHUNKS_TABLE = `CREATE TABLE ${FILE_CHUNKS_TABLE} (
   file_id TEXT NOT NULL,
@@ -48,34 +50,27 @@ async function readChunk(
   return row ? (row[0] as Uint8Array) : null;
 }
 
-/** Writes each embedded file to a new path. The paths in a backup are never used, so it cannot choose one. */
-export async function extractOverlayFiles(
-  { platform }: ServiceContext,
+/** Gives each file a new path. The paths that came with a backup are never used, so it cannot choose one. */
+export async function assignFilePaths(staged: Database): Promise<void> {
+  await staged
+    .update(importFiles)
+    .set({ path: sql`${IMPORT_DIRECTORY} || '/' || lower(hex(randomblob(16)))` });
+}
+
+export async function extractFile(
+  files: FileStorage,
   staged: DatabaseConnection,
+  file: StoredFile,
 ): Promise<void> {
-  for (const { id } of await staged.database.select({ id: importFiles.id }).from(importFiles)) {
-    const path = `${RESTORED_FILE_DIRECTORY}/${platform.createUuid()}`;
-    await writeFile(platform.files, path, async (writer) => {
-      for (let chunkIndex = 0; ; chunkIndex++) {
-        const bytes = await readChunk(staged, id, chunkIndex);
-        if (!bytes) return;
-        await writer.write(bytes);
-      }
-    });
-    await staged.database.update(importFiles).set({ path }).where(eq(importFiles.id, id));
-  }
+  await writeFile(files, file.path, async (writer) => {
+    for (let chunkIndex = 0; ; chunkIndex++) {
+      const bytes = await readChunk(staged, file.id, chunkIndex);
+      if (!bytes) return;
+      await writer.write(bytes);
+    }
+  });
 }
 
-export async function listFilePaths({ database }: ServiceContext): Promise<string[]> {
-  const rows = await database.select({ path: importFiles.path }).from(importFiles);
-  return rows.map((row) => row.path);
-}
-
-/** Deletes those of previousPaths, and of the extracted files, that no import_files row refers to. */
-export async function deleteUnusedFiles(context: ServiceContext, previousPaths: string[]): Promise<void> {
-  const { files } = context.platform;
-  const usedPaths = new Set(await listFilePaths(context));
-  for (const path of [...previousPaths, ...(await files.listFiles(RESTORED_FILE_DIRECTORY))]) {
-    if (!usedPaths.has(path)) await files.deletePath(path);
-  }
+export function listStoredFiles(database: Database): Promise<StoredFile[]> {
+  return database.select({ id: importFiles.id, path: importFiles.path }).from(importFiles);
 }

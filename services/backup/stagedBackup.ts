@@ -6,6 +6,7 @@ import { holdRestoredLogs } from '../logs/restoredLogs';
 import type { ServiceContext } from '../ServiceContext';
 import { createSettingsService } from '../settings/settingsService';
 import { countUnsentLogsMissingFrom, type DataSummary, readDataSummary } from './dataSummary';
+import { assignFilePaths } from './overlayFiles';
 import { createDamagedBackupError, validateContent, validateHeader } from './validateBackup';
 
 export interface RestorePreview {
@@ -46,6 +47,7 @@ export async function stageBackup(context: ServiceContext, file: ExternalFile): 
     await validateContent(backupStorage, fileName);
     return withStagedDatabase(context, fileName, async (staged) => {
       await disableNetworkActivity(context, staged);
+      await assignFilePaths(staged.database);
       return {
         backup: await readDataSummary(staged.database),
         current: await readDataSummary(context.database),

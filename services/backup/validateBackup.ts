@@ -16,6 +16,9 @@ const HEADER_PREFIX = 'SQLite format 3\0';
 const USER_VERSION_OFFSET = 60;
 const APPLICATION_ID_OFFSET = 68;
 
+/** integrity_check looks up every row in each index, which is slow in the default cache of 2 MB. */
+const INTEGRITY_CHECK_CACHE_KIB = 32 * 1024;
+
 const CORRUPTION_PATTERN = /malformed|not a database|unsupported file format/i;
 
 /** A rootpage of 0 marks a virtual table. Tables compare by their columns, as SQLite may reword their text. */
@@ -63,6 +66,7 @@ async function validateSchema(backupStorage: BackupStorage, backup: SqlDriver): 
 }
 
 async function validatePages(backup: SqlDriver): Promise<void> {
+  await backup.executeScript(`PRAGMA cache_size = -${INTEGRITY_CHECK_CACHE_KIB}`);
   const [row] = await backup.execute('PRAGMA integrity_check(1)');
   if (row?.[0] !== 'ok') throw createDamagedBackupError(row);
 }

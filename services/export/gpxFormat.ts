@@ -52,9 +52,9 @@ export function formatGpxHeader(time: Date): string {
   return `<?xml version="1.0" encoding="utf-8"?>\n${startTag}\n${formatTextElement('time', time.toISOString())}`;
 }
 
-/** Groundspeak writes a calendar day as noon in US Pacific time. */
+/** 11:00 UTC is on the same calendar day in every time zone from UTC-11 to UTC+12. */
 function formatDay(day: string | null): string | null {
-  return day && `${day}T19:00:00Z`;
+  return day && `${day}T11:00:00Z`;
 }
 
 function formatLog(log: ListingLog): string {
