@@ -10,3 +10,6 @@ export const SEARCH_DEBOUNCE_MS = 200;
 
 /** Beyond this distance from where the list was sorted, it offers to sort again. */
 export const SORT_ORIGIN_TOLERANCE_M = 50;
+
+/** A row costs several times more through an index than in a table scan, so a page tries no larger index range. */
+export const MAX_RANGE_ROW_COUNT = 12_000;

@@ -1,7 +1,9 @@
 import { Fragment, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { ATTRIBUTE_GROUPS, type AttributeId } from '../../config/attributes';
+import { spacing } from '../../style/theme';
 import { Chip } from '../ui/Chip';
 import { ChipGroup } from '../ui/ChipGroup';
 import { Text } from '../ui/Text';
@@ -53,7 +55,7 @@ export function AttributeSection({ filter, onChange }: FilterEditorProps): React
           </Text>
           {ATTRIBUTE_GROUPS.map(({ name, ids }) => (
             <Fragment key={name}>
-              <Text variant="subhead" weight="600">
+              <Text variant="subhead" weight="500" style={styles.groupTitle}>
                 {t(`filter.attributeGroups.${name}`)}
               </Text>
               <ChipGroup>{ids.map(renderChip)}</ChipGroup>
@@ -64,3 +66,7 @@ export function AttributeSection({ filter, onChange }: FilterEditorProps): React
     </FilterSection>
   );
 }
+
+const styles = StyleSheet.create({
+  groupTitle: { marginTop: spacing.sm },
+});

@@ -55,5 +55,5 @@ export function RowDistance({ waypoint }: RowDistanceProps): ReactElement {
 const styles = StyleSheet.create({
   column: { minWidth: 44, alignItems: 'flex-end', gap: 2 },
   bearing: { flexDirection: 'row', alignItems: 'center', gap: 2 },
-  direction: { minWidth: 21, textAlign: 'right' },
+  direction: { minWidth: 21, textAlign: 'center' },
 });

@@ -11,7 +11,7 @@ export const userLists = sqliteTable('user_lists', {
 
 export type UserList = typeof userLists.$inferSelect;
 
-/** The Found list has no rows here: its members are the waypoints whose found flag is set. */
+/** The Found and Ignored lists have no rows here: their members have the waypoints column of that name set. */
 export const listMemberships = sqliteTable(
   'list_memberships',
   {

@@ -47,6 +47,8 @@ export const waypoints = sqliteTable(
     didNotFind: integer({ mode: 'boolean' }).notNull().default(false),
 
     pin: text({ enum: PINS }).notNull().default('default'),
+    /** Membership of the Ignored list. Every query tests it, and a column costs far less than a lookup. */
+    ignored: integer({ mode: 'boolean' }).notNull().default(false),
     customName: text(),
     /** True when the user entered the corrected coordinates. Imports then leave them unchanged. */
     isCorrectedByUser: integer({ mode: 'boolean' }).notNull().default(false),
@@ -76,6 +78,9 @@ export const waypoints = sqliteTable(
     index('waypoints_parent_code')
       .on(table.parentCode)
       .where(sql`parent_code is not null`),
+    index('waypoints_ignored')
+      .on(table.id)
+      .where(sql`ignored = 1`),
     index('waypoints_position').on(table.displayLat, table.displayLon),
     index('waypoints_name').on(table.sortName, table.id),
     // Covers every column that buildFilterCondition reads, so that clusters and counts never read the table.
@@ -85,6 +90,7 @@ export const waypoints = sqliteTable(
       table.displayLon,
       table.parentId,
       table.id,
+      table.ignored,
       table.found,
       table.type,
       table.typeImage,

@@ -56,7 +56,7 @@ export function createListServices(context: ServiceContext): ListServices {
   return {
     lists: {
       list: () => readLists(database),
-      listWithCounts: () => summarizeLists(context),
+      listWithCounts: () => summarizeLists(database),
 
       async create(name) {
         const listId = context.platform.createUuid();

@@ -1,26 +1,32 @@
-import { eq, inArray, type SQL, sql } from 'drizzle-orm';
+import { eq, inArray, type SQL } from 'drizzle-orm';
 
 import type { Database } from '../../database/connection';
 import { listMemberships, userLists } from '../../database/schema/lists';
 import { waypoints } from '../../database/schema/waypoints';
-import type { SystemListId } from '../../types/list';
-import { isInIdSet, matchAll } from '../waypoints/conditions';
+import { FLAG_LIST_IDS, type FlagListId, isFlagListId } from '../../types/list';
+import { hasListFlag, isInIdSet, matchAll } from '../waypoints/conditions';
 
 // These functions accept a transaction, so the caller publishes 'lists' and 'waypoints'.
 // Those that write return the ids of the waypoints whose membership changed.
 
-async function setFound(database: Database, condition: SQL, found: boolean): Promise<string[]> {
+async function setFlag(
+  database: Database,
+  listId: FlagListId,
+  condition: SQL,
+  isSet: boolean,
+): Promise<string[]> {
+  const flags = listId === 'found' ? { found: isSet, isFoundByLog: false } : { ignored: isSet };
   const rows = await database
     .update(waypoints)
-    .set({ found, isFoundByLog: false, updatedAt: new Date() })
-    .where(matchAll(eq(waypoints.found, !found), condition))
+    .set({ ...flags, updatedAt: new Date() })
+    .where(matchAll(hasListFlag(listId, !isSet), condition))
     .returning({ id: waypoints.id });
   return rows.map((row) => row.id);
 }
 
 /** Adds the waypoints that satisfy condition. Adds none when the list no longer exists. */
 export async function addMembersWhere(database: Database, listId: string, condition: SQL): Promise<string[]> {
-  if (listId === 'found') return setFound(database, condition, true);
+  if (isFlagListId(listId)) return setFlag(database, listId, condition, true);
   const rows = await database
     .insert(listMemberships)
     .select(
@@ -28,7 +34,9 @@ export async function addMembersWhere(database: Database, listId: string, condit
         .select({ listId: userLists.id, waypointId: waypoints.id })
         .from(userLists)
         .crossJoin(waypoints)
-        .where(matchAll(eq(userLists.id, listId), condition)),
+        .where(matchAll(eq(userLists.id, listId), condition))
+        // Inserts in key order touch each page of the indexes once.
+        .orderBy(waypoints.id),
     )
     .onConflictDoNothing()
     .returning({ id: listMemberships.waypointId });
@@ -48,7 +56,7 @@ export async function removeMembersWhere(
   listId: string,
   condition: SQL,
 ): Promise<string[]> {
-  if (listId === 'found') return setFound(database, condition, false);
+  if (isFlagListId(listId)) return setFlag(database, listId, condition, false);
   const matchingIds = database.select({ id: waypoints.id }).from(waypoints).where(condition);
   const rows = await database
     .delete(listMemberships)
@@ -57,22 +65,26 @@ export async function removeMembersWhere(
   return rows.map((row) => row.id);
 }
 
-/** Maps each of waypointIds that is in a list to the ids of its lists, Found included. */
+/** Maps each of waypointIds that is in a list to the ids of its lists, the system lists included. */
 export async function getListIdsByWaypoint(
   database: Database,
   waypointIds: readonly string[],
 ): Promise<Record<string, string[]>> {
   const rows = await database
-    .select({ waypointId: listMemberships.waypointId, listId: listMemberships.listId })
-    .from(listMemberships)
-    .where(isInIdSet(listMemberships.waypointId, waypointIds))
-    .unionAll(
-      database
-        .select({ waypointId: waypoints.id, listId: sql<string>`${'found' satisfies SystemListId}` })
-        .from(waypoints)
-        .where(matchAll(isInIdSet(waypoints.id, waypointIds), eq(waypoints.found, true))),
-    );
+    .select({
+      id: waypoints.id,
+      found: waypoints.found,
+      ignored: waypoints.ignored,
+      listId: listMemberships.listId,
+    })
+    .from(waypoints)
+    .leftJoin(listMemberships, eq(listMemberships.waypointId, waypoints.id))
+    .where(isInIdSet(waypoints.id, waypointIds));
   const listIdsByWaypoint: Record<string, string[]> = {};
-  for (const { waypointId, listId } of rows) (listIdsByWaypoint[waypointId] ??= []).push(listId);
+  for (const row of rows) {
+    const listIds = listIdsByWaypoint[row.id] ?? FLAG_LIST_IDS.filter((listId) => row[listId]);
+    const allListIds = row.listId === null ? listIds : [...listIds, row.listId];
+    if (allListIds.length > 0) listIdsByWaypoint[row.id] = allListIds;
+  }
   return listIdsByWaypoint;
 }

@@ -1,14 +1,12 @@
-import { count, desc, eq, sql } from 'drizzle-orm';
+import { count, desc, eq, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../../database/connection';
-import { type UserList, userLists } from '../../database/schema/lists';
+import { listMemberships, type UserList, userLists } from '../../database/schema/lists';
 import { waypoints } from '../../database/schema/waypoints';
 import { t } from '../../locales/i18n';
-import { EMPTY_FILTER } from '../../types/filter';
-import { isSystemListId, type ListSummary, SYSTEM_LIST_IDS } from '../../types/list';
+import { type FlagListId, isSystemListId, type ListSummary, SYSTEM_LIST_IDS } from '../../types/list';
 import { UserFacingError } from '../errors';
-import type { ServiceContext } from '../ServiceContext';
-import { buildFilterCondition } from '../waypoints/filterCondition';
+import { hasListFlag, isNotIgnored, matchAll } from '../waypoints/conditions';
 import { parseUniqueName } from '../waypoints/uniqueName';
 
 export async function insertSystemLists(database: Database): Promise<void> {
@@ -26,18 +24,28 @@ export async function readLists(database: Database): Promise<UserList[]> {
   );
 }
 
-/** Counts through the filter, so that each count equals the number of rows that the list opens with. */
-export async function summarizeLists(context: ServiceContext): Promise<ListSummary[]> {
-  const summaries: ListSummary[] = [];
-  for (const { id, name, system } of await readLists(context.database)) {
-    const counts = await context.database
-      .select({ waypointCount: count(), foundCount: sql<number>`total(${waypoints.found})` })
+/** Each count equals the number of rows that the list opens with. */
+export async function summarizeLists(database: Database): Promise<ListSummary[]> {
+  const counts = { waypointCount: count(), foundCount: sql<number>`total(${waypoints.found})` };
+  const countFlagList = (listId: FlagListId, condition?: SQL) =>
+    database
+      .select({ listId: sql<string>`${listId}`, ...counts })
       .from(waypoints)
-      .where(await buildFilterCondition(context, { ...EMPTY_FILTER, listIds: [id] }))
-      .get();
-    summaries.push({ id, name, system, waypointCount: 0, foundCount: 0, ...counts });
-  }
-  return summaries;
+      .where(matchAll(hasListFlag(listId), condition));
+  // SQLite keeps the order of a cross join, so that this part reads the members only.
+  const rows = await database
+    .select({ listId: listMemberships.listId, ...counts })
+    .from(listMemberships)
+    .crossJoin(waypoints)
+    .where(matchAll(eq(waypoints.id, listMemberships.waypointId), isNotIgnored()))
+    .groupBy(listMemberships.listId)
+    .unionAll(countFlagList('found', isNotIgnored()))
+    .unionAll(countFlagList('ignored'));
+
+  return (await readLists(database)).map(({ id, name, system }) => {
+    const { waypointCount = 0, foundCount = 0 } = rows.find((row) => row.listId === id) ?? {};
+    return { id, name, system, waypointCount, foundCount };
+  });
 }
 
 function assertOwnList(lists: UserList[], listId: string): void {

@@ -4,11 +4,12 @@ import { OKAPI_ATTRIBUTE_CODES } from '../../config/attributes';
 import { MAX_SEARCH_WORD_COUNT } from '../../config/waypointLimits';
 import { waypoints } from '../../database/schema/waypoints';
 import type { WaypointFilter } from '../../types/filter';
+import { isFlagListId } from '../../types/list';
 import { RECENT_LOG_CHARACTERS } from '../../types/log';
 import { normalizeForSearch } from '../../utils/text';
 import { buildAreaCondition } from '../overlays/areaCondition';
 import type { ServiceContext } from '../ServiceContext';
-import { hasMembership, matchAll, matchAny } from './conditions';
+import { hasListFlag, hasMembership, isNotIgnored, matchAll, matchAny } from './conditions';
 
 function matchValues(column: Column, values: string[]): SQL | undefined {
   return values.length > 0 ? inArray(column, values) : undefined;
@@ -45,18 +46,10 @@ function hasRecentDidNotFind(): SQL {
 
 function matchLists(listIds: string[]): SQL | undefined {
   if (listIds.length === 0) return undefined;
-  const storedListIds = listIds.filter((listId) => listId !== 'found');
+  const storedListIds = listIds.filter((listId) => !isFlagListId(listId));
   return matchAny(
-    listIds.includes('found') ? eq(waypoints.found, true) : undefined,
+    ...listIds.filter(isFlagListId).map((listId) => hasListFlag(listId)),
     storedListIds.length > 0 ? hasMembership(waypoints.id, storedListIds) : undefined,
-  );
-}
-
-/** Excludes the members of the Ignored list and their children. */
-export function isNotIgnored(): SQL {
-  return matchAll(
-    not(hasMembership(waypoints.id, ['ignored'])),
-    matchAny(isNull(waypoints.parentId), not(hasMembership(waypoints.parentId, ['ignored']))),
   );
 }
 
@@ -76,6 +69,7 @@ function matchVisibility({ typeImages, listIds }: WaypointFilter): SQL {
 export async function buildFilterCondition(context: ServiceContext, filter: WaypointFilter): Promise<SQL> {
   // SQLite tests the terms in this order, so the cheap ones come first.
   return matchAll(
+    matchVisibility(filter),
     matchValues(waypoints.type, filter.types),
     matchValues(waypoints.typeImage, filter.typeImages),
     matchValues(waypoints.pin, filter.pins),
@@ -91,7 +85,6 @@ export async function buildFilterCondition(context: ServiceContext, filter: Wayp
     ...filter.attributeKeys.map(hasAttribute),
     ...filter.excludedAttributeKeys.map((key) => not(hasAttribute(key))),
     matchLists(filter.listIds),
-    matchVisibility(filter),
     filter.area ? await buildAreaCondition(context, filter.area) : undefined,
   );
 }

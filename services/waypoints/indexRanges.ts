@@ -1,5 +1,6 @@
 import { count, gte, lte, type SQL, sql } from 'drizzle-orm';
 
+import { MAX_RANGE_ROW_COUNT } from '../../config/waypointLimits';
 import type { Database } from '../../database/connection';
 import { waypoints } from '../../database/schema/waypoints';
 import type { BoundingBox, Coordinates } from '../../types/geo';
@@ -11,11 +12,8 @@ import { buildSquaredChord } from './sortValue';
 // An index range is a condition that an index can answer, and that matches a prefix of the sort order.
 // A page that is full within a range is therefore the right page.
 
-/** A row costs several times more through an index than in a table scan, so larger ranges are not tried. */
-const MAX_RANGE_ROW_COUNT = 4000;
-
 /** How far beyond the cursor each range reaches. */
-const RADIUS_INCREMENTS_M = [500, 2000, 8000, 32_000, 128_000, 512_000, 2_048_000];
+const RADIUS_INCREMENTS_M = [1500, 4500, 15_000, 50_000, 200_000];
 
 /** Covers rounding differences between the box and the chord. */
 const BOUNDS_MARGIN_DEGREES = 1e-7;
@@ -38,7 +36,8 @@ function getEnclosingBounds(centre: Coordinates, angularRadius: number): Boundin
   };
 }
 
-async function isRangeTooLarge(database: Database, condition: SQL): Promise<boolean> {
+/** Reads the position index only, and stops counting at MAX_RANGE_ROW_COUNT. */
+async function countRange(database: Database, condition: SQL): Promise<number> {
   const range = database
     .select({ lat: waypoints.displayLat })
     .from(waypoints)
@@ -46,14 +45,15 @@ async function isRangeTooLarge(database: Database, condition: SQL): Promise<bool
     .limit(MAX_RANGE_ROW_COUNT)
     .as('range');
   const row = await database.select({ rowCount: count() }).from(range).get();
-  return row?.rowCount === MAX_RANGE_ROW_COUNT;
+  return row?.rowCount ?? 0;
 }
 
-/** Returns the first result of readRange that is not null, trying ever larger circles around origin. */
+/** Returns the first result of readRange that is not null, trying ever larger circles that hold over limit rows. */
 export async function searchDistanceRanges<Result>(
   database: Database,
   origin: Coordinates,
   cursor: Cursor | null,
+  limit: number,
   readRange: (range: SQL) => Promise<Result | null>,
 ): Promise<Result | null> {
   const cursorAngle = cursor ? 2 * Math.asin(Math.sqrt(cursor[0]) / 2) : 0;
@@ -63,7 +63,9 @@ export async function searchDistanceRanges<Result>(
   for (const incrementM of RADIUS_INCREMENTS_M) {
     const angle = Math.min(cursorAngle + incrementM / EARTH_RADIUS_M, Math.PI);
     const isInBounds = buildBoundsCondition(getEnclosingBounds(origin, angle));
-    if (await isRangeTooLarge(database, isInBounds)) break;
+    const rowCount = await countRange(database, isInBounds);
+    if (rowCount === MAX_RANGE_ROW_COUNT) break;
+    if (rowCount <= limit) continue;
 
     const isInCircle = sql`${buildSquaredChord(origin)} <= ${(2 * Math.sin(angle / 2)) ** 2}`;
     const result = await readRange(matchAll(isInBounds, isInCircle));

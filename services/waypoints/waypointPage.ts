@@ -59,7 +59,8 @@ async function readPage(database: Database, condition: SQL, options: PageOptions
 
   function readThroughIndex() {
     if (isReversed) return null;
-    if (sort === 'distance' && origin) return searchDistanceRanges(database, origin, cursor, readFullPage);
+    if (sort === 'distance' && origin)
+      return searchDistanceRanges(database, origin, cursor, limit, readFullPage);
     if (sort !== 'distance' && sort !== 'name') return null;
     // sortValue is constant here. Without it, the name index supplies the order.
     return readFullPage(buildNameRange(database, cursor), nameKeys);

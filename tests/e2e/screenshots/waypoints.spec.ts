@@ -23,11 +23,16 @@ async function createLists(page) {
   }, LONG_NAME);
 }
 
+async function captureWithText(page, name, text) {
+  await page.getByText(text).last().waitFor();
+  await capture(page, name);
+}
+
 async function scrollSheetTo(page, heading) {
   await page
     .getByRole('dialog')
     .getByRole('heading', { name: heading, exact: true })
-    .evaluate((element) => element.scrollIntoView());
+    .evaluate((element) => element.scrollIntoView({ container: 'nearest' }));
 }
 
 test('empty, loading and error states', async ({ page }) => {
@@ -35,11 +40,11 @@ test('empty, loading and error states', async ({ page }) => {
   await captureLoadingAndError(page, 'waypoints', 'Waypoints');
   await captureLoadingAndError(page, 'lists', 'Lists');
   await openScreen(page, 'Lists');
-  await capture(page, 'lists-empty');
+  await captureWithText(page, 'lists-empty', 'My lists');
   await press(page, /^Found/);
-  await capture(page, 'lists-empty-list');
+  await captureWithText(page, 'lists-empty-list', 'Nothing here yet');
   await press(page, 'Browse waypoints');
-  await capture(page, 'waypoints-empty');
+  await captureWithText(page, 'waypoints-empty', 'Connect an account');
 });
 
 test('rows, sort and filter', async ({ page }) => {
@@ -47,7 +52,7 @@ test('rows, sort and filter', async ({ page }) => {
   await importText(page, 'demo.gpx', createDemoPocketQuery());
   await createLists(page);
   await openScreen(page, 'Waypoints');
-  await capture(page, 'waypoints-rows');
+  await captureWithText(page, 'waypoints-rows', '40 waypoints · Nearest first');
   await press(page, 'Sort by');
   await capture(page, 'waypoints-sort');
   await press(page, 'Favourite points', 'radio');
@@ -75,8 +80,7 @@ test('rows, sort and filter', async ({ page }) => {
   await capture(page, 'waypoints-filtered');
 
   await page.getByRole('searchbox', { name: 'Search waypoints' }).last().fill('lighthouse keeper');
-  await expect(page.getByText('Nothing matches')).toBeVisible();
-  await capture(page, 'waypoints-no-matches');
+  await captureWithText(page, 'waypoints-no-matches', 'Nothing matches');
 });
 
 test('lists and selection', async ({ page }) => {
@@ -84,7 +88,7 @@ test('lists and selection', async ({ page }) => {
   await importText(page, 'demo.gpx', createDemoPocketQuery());
   const listId = await createLists(page);
   await openScreen(page, 'Lists');
-  await capture(page, 'lists-filled');
+  await captureWithText(page, 'lists-filled', 'My lists');
   await press(page, 'Options for Canal weekend');
   await capture(page, 'lists-menu');
   await press(page, 'Close');
@@ -93,6 +97,7 @@ test('lists and selection', async ({ page }) => {
   await capture(page, 'lists-reorder');
 
   await openScreen(page, 'Waypoints', { listId });
+  await page.getByText('15 waypoints ·').waitFor();
   await press(page, 'More options');
   await capture(page, 'waypoints-menu');
   await press(page, 'Select waypoints');
@@ -106,5 +111,5 @@ test('lists and selection', async ({ page }) => {
   await capture(page, 'waypoints-add-to-list');
   await press(page, 'Close');
   await press(page, 'Delete');
-  await capture(page, 'waypoints-delete');
+  await captureWithText(page, 'waypoints-delete', 'You will lose');
 });
