@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { strToU8, zipSync } from 'fflate';
 
 import { overlayShapes } from '../../database/schema/overlays';
@@ -183,9 +185,9 @@ describe('job', () => {
   test('a cancelled import stores no shapes', async () => {
     const filePath = writeTemporaryFile('a.kml', createKml(POINT.repeat(20_000)));
     const [job] = await services.imports.importExternalFiles([toExternalFile(filePath)]);
-    services.context.changes.subscribe(async () => {
-      if ((await services.context.database.$count(overlayShapes)) > 0) services.jobs.cancel(job.id);
-    });
+    while ((await services.context.database.$count(overlayShapes)) === 0) await setImmediate();
+
+    services.jobs.cancel(job.id);
 
     expect(await waitForJob(services, job)).toMatchObject({ state: 'cancelled', summary: null });
     expect(await services.context.database.$count(overlayShapes)).toBe(0);

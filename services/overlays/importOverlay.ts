@@ -1,10 +1,7 @@
-import { eq } from 'drizzle-orm';
-
 import { MAX_LISTED_FAILURE_COUNT } from '../../config/importLimits';
 import { MAX_KML_BYTES } from '../../config/overlays';
 import type { ImportFile } from '../../database/schema/files';
 import { jobRecords } from '../../database/schema/jobs';
-import { overlays } from '../../database/schema/overlays';
 import { t } from '../../locales/i18n';
 import type { ShapeStyle } from '../../types/overlay';
 import { UserFacingError } from '../errors';
@@ -16,7 +13,7 @@ import type { RunningJob } from '../jobs/jobRunner';
 import type { ServiceContext } from '../ServiceContext';
 import { createKmlStyleSheet } from './kml/kmlStyles';
 import { readKml } from './kml/readKml';
-import { type OverlayWriter, writeOverlay } from './overlayWriter';
+import { hasOverlay, type OverlayWriter, writeOverlay } from './overlayWriter';
 import { formatShapeCounts } from './shapeSummary';
 
 const PROGRESS_STEP = 0.05;
@@ -80,10 +77,6 @@ async function reportFailures(
     .insert(jobRecords)
     .values(listedFailures.map((failure) => ({ ...failure, jobId: job.id, kind: 'failed' as const })));
   await job.reportProgress({ failed: failures.length });
-}
-
-async function hasOverlay({ database }: ServiceContext, fileId: string): Promise<boolean> {
-  return (await database.$count(overlays, eq(overlays.fileId, fileId))) > 0;
 }
 
 async function writeShapes(

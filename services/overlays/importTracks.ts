@@ -5,6 +5,7 @@ import type { ImportFile } from '../../database/schema/files';
 import { jobs } from '../../database/schema/jobs';
 import { overlays } from '../../database/schema/overlays';
 import { t } from '../../locales/i18n';
+import { UserFacingError } from '../errors';
 import { filterDocuments, openDocuments, type SourceDocument } from '../import/documents';
 import { readTextChunks } from '../import/textChunks';
 import { ElementSplitter, type SplitElement } from '../import/xml/elementSplitter';
@@ -12,7 +13,7 @@ import { findAttribute } from '../import/xml/markup';
 import type { RunningJob } from '../jobs/jobRunner';
 import type { ServiceContext } from '../ServiceContext';
 import { toShapeStyle } from './kml/kmlStyles';
-import { type OverlayWriter, writeOverlay } from './overlayWriter';
+import { hasOverlay, type OverlayWriter, writeOverlay } from './overlayWriter';
 import { createLines, parsePosition } from './positions';
 import { publishShapeChange } from './publishShapeChange';
 import { formatShapeCounts } from './shapeSummary';
@@ -49,12 +50,16 @@ async function readLines(document: SourceDocument, job: RunningJob, writer: Over
     for (const line of endedLines.splice(0).flatMap(createLines)) await writer.addShape(line, 0);
   }
 
-  // The import of the waypoints has already reported invalid bytes.
-  for await (const { text } of readTextChunks(document, () => undefined)) {
-    if (job.signal.aborted) throw new Error(`job ${job.id} was cancelled`);
-    await readElements(splitter.push(text));
+  // The import of the waypoints reads the same text, and reports what is wrong with it.
+  try {
+    for await (const { text } of readTextChunks(document, () => undefined)) {
+      if (job.signal.aborted) throw new Error(`job ${job.id} was cancelled`);
+      await readElements(splitter.push(text));
+    }
+    await readElements(splitter.end());
+  } catch (error) {
+    if (!(error instanceof UserFacingError)) throw error;
   }
-  await readElements(splitter.end());
   for (const line of createLines(currentLine)) await writer.addShape(line, 0);
 }
 
@@ -96,4 +101,13 @@ export async function importTracks(
     .returning();
   if (deletedOverlays.length > 0) publishShapeChange(context.changes);
   return false;
+}
+
+/** Stores what can be read of the tracks of a damaged file, unless an earlier version of it has an overlay. */
+export async function importPartialTracks(
+  context: ServiceContext,
+  file: ImportFile,
+  job: RunningJob,
+): Promise<void> {
+  if (!(await hasOverlay(context, file.id))) await importTracks(context, file, job, true);
 }

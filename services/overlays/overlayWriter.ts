@@ -119,3 +119,7 @@ export async function writeOverlay<T>(
     await context.database.delete(overlays).where(isNull(overlays.fileId));
   }
 }
+
+export async function hasOverlay({ database }: ServiceContext, fileId: string): Promise<boolean> {
+  return (await database.$count(overlays, eq(overlays.fileId, fileId))) > 0;
+}
