@@ -3,17 +3,19 @@ from typing import Annotated
 from pydantic import AfterValidator, BaseModel, ConfigDict, Field, SecretStr
 from pydantic.alias_generators import to_camel
 
+API_CONFIG = ConfigDict(
+    alias_generator=to_camel,
+    validate_by_name=True,
+    use_attribute_docstrings=True,
+    json_schema_serialization_defaults_required=True,
+    hide_input_in_errors=True,
+)
+
 
 class ApiModel(BaseModel):
     """A request or response body: snake_case in Python, camelCase in JSON."""
 
-    model_config = ConfigDict(
-        alias_generator=to_camel,
-        validate_by_name=True,
-        use_attribute_docstrings=True,
-        json_schema_serialization_defaults_required=True,
-        hide_input_in_errors=True,
-    )
+    model_config = API_CONFIG
 
 
 def reject_lone_surrogates(secret: SecretStr) -> SecretStr:

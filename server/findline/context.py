@@ -2,8 +2,8 @@ from dataclasses import dataclass
 from typing import Annotated
 
 from fastapi import Depends, Request
-from sqlalchemy.ext.asyncio import AsyncEngine
 
+from findline.database import DatabasePool
 from findline.keyring import Keyring
 from findline.providers.protocol import Provider
 from findline.settings import Settings
@@ -14,7 +14,7 @@ class AppContext:
     """What a process shares between requests. It holds nothing about any user."""
 
     settings: Settings
-    engine: AsyncEngine
+    pool: DatabasePool
     keyring: Keyring
     providers: dict[str, Provider]
     """By source id; a service without keys is absent."""

@@ -1,6 +1,11 @@
-from sqlalchemy import URL, make_url
-from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 
+from sqlalchemy import URL, make_url
+from sqlalchemy.ext.asyncio import AsyncConnection, create_async_engine
+
+from findline.errors import ApiError, ErrorCode
 from findline.settings import DatabaseSettings
 
 TIMEOUT_SECONDS = 10
@@ -11,12 +16,42 @@ def build_driver_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
-def create_engine(settings: DatabaseSettings) -> AsyncEngine:
-    return create_async_engine(
-        build_driver_url(settings.database_url.get_secret_value()),
-        pool_size=settings.database_pool_size,
-        max_overflow=0,
-        pool_timeout=TIMEOUT_SECONDS,
-        connect_args={"connect_timeout": TIMEOUT_SECONDS},
-        hide_parameters=True,
-    )
+class DatabasePool:
+    """Hands out connections in order of arrival.
+
+    SQLAlchemy's pool lets a new request overtake a waiting one, so that under load a few requests
+    time out while the rest are served.
+    """
+
+    def __init__(self, settings: DatabaseSettings) -> None:
+        self.engine = create_async_engine(
+            build_driver_url(settings.database_url.get_secret_value()),
+            pool_size=settings.database_pool_size,
+            max_overflow=0,
+            connect_args={"connect_timeout": TIMEOUT_SECONDS},
+            isolation_level="AUTOCOMMIT",
+            hide_parameters=True,
+        )
+        self._semaphore = asyncio.Semaphore(settings.database_pool_size)
+
+    @asynccontextmanager
+    async def connect(self) -> AsyncIterator[AsyncConnection]:
+        """For single statements: each commits by itself, with no round trip for BEGIN."""
+        try:
+            async with asyncio.timeout(TIMEOUT_SECONDS):
+                await self._semaphore.acquire()
+        except TimeoutError as error:
+            raise ApiError(ErrorCode.DATABASE_UNAVAILABLE) from error
+        try:
+            async with self.engine.connect() as connection:
+                yield connection
+        finally:
+            self._semaphore.release()
+
+    @asynccontextmanager
+    async def begin(self) -> AsyncIterator[AsyncConnection]:
+        """One transaction, committed unless the block raises."""
+        async with self.connect() as connection:
+            await connection.execution_options(isolation_level="READ COMMITTED")
+            async with connection.begin():
+                yield connection

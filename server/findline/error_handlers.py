@@ -6,8 +6,8 @@ import structlog
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from sqlalchemy.exc import InterfaceError, OperationalError
-from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+from psycopg.errors import ForeignKeyViolation
+from sqlalchemy.exc import IntegrityError, InterfaceError, OperationalError
 from starlette.exceptions import HTTPException
 
 from findline.errors import STATUS_AND_MESSAGE, ApiError, ErrorCode, ErrorResponse
@@ -59,10 +59,16 @@ def add_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(OperationalError)
     @app.exception_handler(InterfaceError)
-    @app.exception_handler(PoolTimeoutError)
     async def handle_database_error(request: Request, error: Exception) -> JSONResponse:
         logger.error("database_unavailable", exc_info=error)
         return build_error_response(ApiError(ErrorCode.DATABASE_UNAVAILABLE))
+
+    @app.exception_handler(IntegrityError)
+    async def handle_deleted_account(request: Request, error: IntegrityError) -> JSONResponse:
+        # Every foreign key points at users, so the account was deleted during this request.
+        if not isinstance(error.orig, ForeignKeyViolation):
+            raise error
+        return build_error_response(ApiError(ErrorCode.SESSION_EXPIRED))
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(request: Request, error: Exception) -> JSONResponse:

@@ -16,6 +16,6 @@ class Health(ApiModel):
 @router.get("/health")
 async def get_health(context: Context) -> Health:
     """Answers databaseUnavailable when PostgreSQL cannot be reached."""
-    async with context.engine.connect() as database:
+    async with context.pool.connect() as database:
         await database.execute(select(1))
     return Health(status="ok")

@@ -32,3 +32,4 @@ def configure_logging(level: str) -> None:
     # Below WARNING these loggers write whole URLs, headers or signatures.
     for name in ("uvicorn.access", "httpx2", "httpcore2", "authlib"):
         logging.getLogger(name).setLevel(logging.WARNING)
+    logging.getLogger("apscheduler").setLevel(logging.WARNING)

@@ -1,3 +1,4 @@
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from datetime import UTC
@@ -11,7 +12,7 @@ from findline import health
 from findline.auth import routes as auth_routes
 from findline.cleanup import delete_expired_rows
 from findline.context import AppContext
-from findline.database import create_engine
+from findline.database import DatabasePool
 from findline.error_handlers import ERROR_RESPONSES, add_error_handlers
 from findline.keyring import Keyring
 from findline.logging_config import configure_logging
@@ -22,25 +23,26 @@ from findline.settings import Settings
 from findline.sources import routes as source_routes
 
 CLEANUP_INTERVAL_MINUTES = 15
+# One page of caches allocates several times the default of 700 objects, none of them in cycles.
+GC_ALLOCATION_THRESHOLD = 20_000
 
 
 @asynccontextmanager
 async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
     settings: Settings = app.state.settings
-    engine = create_engine(settings)
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
+    pool = DatabasePool(settings)
     scheduler = AsyncIOScheduler(timezone=UTC)
-    scheduler.add_job(
-        delete_expired_rows, "interval", [engine], minutes=CLEANUP_INTERVAL_MINUTES, jitter=60
-    )
+    scheduler.add_job(delete_expired_rows, "interval", [pool], minutes=CLEANUP_INTERVAL_MINUTES)
     async with create_http_client() as http_client:
         providers = create_providers(settings, http_client)
-        app.state.context = AppContext(settings, engine, Keyring(settings), providers)
+        app.state.context = AppContext(settings, pool, Keyring(settings), providers)
         scheduler.start()
         try:
             yield
         finally:
             scheduler.shutdown()
-            await engine.dispose()
+            await pool.engine.dispose()
 
 
 def create_api() -> FastAPI:

@@ -28,7 +28,7 @@ async def consume_rate_limits(context: AppContext, *limits: RateLimit) -> None:
     """Counts one request against all limits, or against none when one of them is exceeded."""
     has_expired = RateLimitRow.expires_at <= func.now()
     wait_times: list[timedelta] = []
-    async with context.engine.begin() as database:
+    async with context.pool.begin() as database:
         for limit in limits:
             window_end = func.now() + limit.window
             result = await database.execute(
@@ -60,7 +60,7 @@ async def consume_rate_limits(context: AppContext, *limits: RateLimit) -> None:
 
 
 async def refund_rate_limits(context: AppContext, *limits: RateLimit) -> None:
-    async with context.engine.begin() as database:
+    async with context.pool.begin() as database:
         for limit in limits:
             await database.execute(
                 update(RateLimitRow)

@@ -3,23 +3,22 @@
 import asyncio
 
 from sqlalchemy import select, update
-from sqlalchemy.ext.asyncio import AsyncEngine
 
-from findline.database import create_engine
+from findline.database import DatabasePool
 from findline.keyring import Keyring
 from findline.settings import Settings
 from findline.tables import SourceRow
 
 
-async def rotate_credentials(engine: AsyncEngine, keyring: Keyring) -> int:
+async def rotate_credentials(pool: DatabasePool, keyring: Keyring) -> int:
     """Returns the number of rewritten rows. Safe while servers run: each row is locked in turn."""
-    async with engine.connect() as database:
+    async with pool.connect() as database:
         token_refs = (await database.scalars(select(SourceRow.token_ref))).all()
 
     row_count = 0
     for token_ref in token_refs:
         is_this_row = SourceRow.token_ref == token_ref
-        async with engine.begin() as database:
+        async with pool.begin() as database:
             ciphertext = await database.scalar(
                 select(SourceRow.encrypted_credentials).where(is_this_row).with_for_update()
             )
@@ -35,9 +34,9 @@ async def rotate_credentials(engine: AsyncEngine, keyring: Keyring) -> int:
 
 async def main() -> None:
     settings = Settings()
-    engine = create_engine(settings)
-    row_count = await rotate_credentials(engine, Keyring(settings))
-    await engine.dispose()
+    pool = DatabasePool(settings)
+    row_count = await rotate_credentials(pool, Keyring(settings))
+    await pool.engine.dispose()
     print(f"Re-encrypted the credentials of {row_count} sources.")
 
 

@@ -151,3 +151,20 @@ async def test_unknown_path_has_the_error_shape(client):
 
 async def test_wrong_method_has_the_error_shape(client):
     assert get_error(await client.put("/health")) == (405, "methodNotAllowed")
+
+
+@pytest.mark.parametrize(
+    "email",
+    [
+        "o'neil+tag@example.com",
+        "a@bücher.de",
+        "=?utf-8?q?a=0D=0ABcc=3A_b?=@example.com",
+        "é@example.com",
+    ],
+)
+async def test_unusual_address_is_mailed_as_given_or_refused(client, smtp, email):
+    response = await client.post("/auth/code", json={"email": email})
+
+    expected_recipients = {"o'neil+tag@example.com": [email], "a@bücher.de": ["a@xn--bcher-kva.de"]}
+    assert [message["To"] for message in smtp.messages] == expected_recipients.get(email, [])
+    assert response.status_code == (202 if email in expected_recipients else 422)

@@ -4,11 +4,13 @@ import json
 from datetime import date, datetime
 
 import pytest
+from pydantic import TypeAdapter
 
 from findline.providers.gc_live import mapping as gc_live
 from findline.providers.gc_live.responses import CACHE_LIST
 from findline.providers.okapi import mapping as okapi
 from findline.providers.okapi.responses import CACHES_BY_CODE
+from findline.sources.cache_schemas import Cache
 
 GC_LIVE_CACHE = {
     "referenceCode": "GC3A5N1",
@@ -55,7 +57,7 @@ def map_okapi_cache(**changes):
 def test_full_gc_live_cache_is_mapped():
     [cache] = map_gc_live(GC_LIVE_CACHE).caches
 
-    assert cache.model_dump(mode="json", by_alias=True, exclude_none=True) == {
+    assert TypeAdapter(Cache).dump_python(cache, mode="json", by_alias=True, exclude_none=True) == {
         "code": "GC3A5N1",
         "name": "Canal Lock",
         "lat": 52.37,

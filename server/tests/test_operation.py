@@ -1,12 +1,14 @@
 import json
 import sys
+from contextlib import suppress
 
 import pytest
 from alembic import command
 from cryptography.fernet import Fernet
 from pydantic import ValidationError
+from sqlalchemy import delete
 
-from dev.databases import build_alembic_config, create_temporary_database
+from dev.databases import SERVER_DIRECTORY, build_alembic_config, create_temporary_database
 from dev.logins import GC_AUSTRALIA_CONSUMER_KEY, GC_LIVE_CLIENT_SECRET, PASSWORD
 from dev.servers import open_listener
 from findline.cleanup import delete_expired_rows
@@ -14,7 +16,9 @@ from findline.export_openapi import OPENAPI_PATH
 from findline.main import create_api
 from findline.rotate_keys import rotate_credentials
 from findline.settings import Settings
+from findline.tables import SessionRow
 from tests.support.user import EACH_KIND, GC_AUSTRALIA, GC_LIVE, OPENCACHING, get_error, sign_in
+from tests.support.waiting import wait_until
 
 
 async def test_health_is_ok(client):
@@ -86,7 +90,7 @@ async def test_old_key_can_be_removed_after_rotation(user, start_server, setting
     await user.connect_source(GC_LIVE)
     new_key = Fernet.generate_key().decode()
     client = await start_server(encryption_keys=f"{new_key},{setting_values['encryption_keys']}")
-    await rotate_credentials(client.app.state.context.engine, client.app.state.context.keyring)
+    await rotate_credentials(client.app.state.context.pool, client.app.state.context.keyring)
 
     user.client = await start_server(encryption_keys=new_key)
 
@@ -116,7 +120,7 @@ async def rows_in_every_table(user):
 async def test_cleanup_removes_only_what_expires(client, database):
     database.advance_time(days=181)
 
-    await delete_expired_rows(client.app.state.context.engine)
+    await delete_expired_rows(client.app.state.context.pool)
 
     remaining = {name for name, count in database.count_rows().items() if count}
     assert remaining == {"users", "sources", "log_submissions"}
@@ -124,9 +128,40 @@ async def test_cleanup_removes_only_what_expires(client, database):
 
 @pytest.mark.usefixtures("rows_in_every_table")
 async def test_cleanup_keeps_unexpired_rows(client, database):
-    await delete_expired_rows(client.app.state.context.engine)
+    await delete_expired_rows(client.app.state.context.pool)
 
     assert 0 not in database.count_rows().values()
+
+
+@pytest.mark.usefixtures("user")
+async def test_cleanup_runs_periodically(start_server, database, monkeypatch):
+    monkeypatch.setattr("findline.main.CLEANUP_INTERVAL_MINUTES", 0.01)
+    database.advance_time(days=181)
+
+    await start_server()
+    await wait_until(lambda: not database.count_rows()["rate_limits"])
+
+    assert database.count_rows()["sessions"] == 0
+
+
+async def test_transaction_is_rolled_back_after_an_autocommit_use(user, database):
+    pool = user.client.app.state.context.pool
+    await user.client.get("/health")
+
+    with suppress(RuntimeError):
+        async with pool.begin() as connection:
+            await connection.execute(delete(SessionRow))
+            raise RuntimeError
+
+    assert database.count_rows()["sessions"] == 1
+
+
+def test_example_environment_needs_only_its_secrets(setting_values):
+    secrets = {name: setting_values[name] for name in ("secret_key", "encryption_keys")}
+
+    settings = Settings(_env_file=SERVER_DIRECTORY / ".env.example", **secrets)
+
+    assert (settings.return_urls, settings.gc_live) == (["findline://connect"], None)
 
 
 async def test_logs_are_json_and_hold_no_secret(start_server, browser, smtp, fakes, capsys):

@@ -1,3 +1,4 @@
+import asyncio
 from dataclasses import replace
 
 import jwt
@@ -5,6 +6,7 @@ import pytest
 
 from findline.main import create_api
 from tests.support.user import GC_LIVE, OPENCACHING, get_error, sign_in
+from tests.support.waiting import wait_until
 
 PUBLIC_OPERATIONS = {"getHealth", "requestCode", "verifyCode", "handleCallback"}
 PROTECTED_ROUTES = [
@@ -92,3 +94,14 @@ async def test_delete_account_leaves_other_accounts(user, other_user):
     await user.send_request("DELETE", "/auth/account")
 
     assert (await other_user.search_caches(GC_LIVE)).status_code == 200
+
+
+async def test_account_deleted_during_a_connection_gets_no_source(user, fakes, database):
+    code = await user.obtain_completion_code(GC_LIVE)
+    fakes.behaviour.delay_seconds = 0.5
+    completion = asyncio.create_task(user.complete_connection(GC_LIVE, code))
+    await wait_until(lambda: fakes.call_counts["authorization_code"])
+
+    database.connection.execute("DELETE FROM users")
+
+    assert get_error(await completion) == (401, "sessionExpired")

@@ -5,6 +5,7 @@ import pytest
 from dev.fakes.state import Behaviour
 from dev.servers import get_listener_url, open_listener
 from tests.support.user import EACH_KIND, GC_AUSTRALIA, GC_LIVE, OPENCACHING, get_error
+from tests.support.waiting import wait_until
 
 
 @pytest.fixture(params=EACH_KIND)
@@ -123,16 +124,15 @@ async def test_refresh_that_outlasts_the_request_is_still_stored(user, fakes, st
 @pytest.mark.parametrize("operation", ["search", "log"])
 async def test_no_database_connection_is_held_while_waiting_upstream(user, fakes, operation):
     await user.connect_source(GC_LIVE)
-    fakes.behaviour = Behaviour(delay_seconds=0.5)
+    fakes.behaviour = Behaviour(delay_seconds=1)
     fakes.call_times.clear()
     task = asyncio.create_task(
         user.search_caches(GC_LIVE)
         if operation == "search"
         else user.submit_log(GC_LIVE, user.build_log(GC_LIVE))
     )
-    while not fakes.call_times and not task.done():  # noqa: ASYNC110
-        await asyncio.sleep(0.01)
+    await wait_until(lambda: fakes.call_times)
 
-    checked_out_count = user.client.app.state.context.engine.pool.checkedout()
+    checked_out_count = user.client.app.state.context.pool.engine.pool.checkedout()
 
     assert (checked_out_count, task.done(), (await task).status_code) == (0, False, 200)

@@ -46,7 +46,7 @@ async def issue_code(context: AppContext, email: str, client_key: str) -> None:
         "attempt_count": 0,
         "expires_at": func.now() + CODE_LIFETIME,
     }
-    async with context.engine.begin() as database:
+    async with context.pool.begin() as database:
         await database.execute(
             insert(SignInCodeRow)
             .values(email_hash=context.keyring.compute_hash("email", email), **values)
@@ -63,7 +63,7 @@ async def redeem_code(context: AppContext, email: str, code: str, client_key: st
 
     is_this_row = SignInCodeRow.email_hash == context.keyring.compute_hash("email", email)
     code_hash = context.keyring.compute_hash("code", email, code)
-    async with context.engine.begin() as database:
+    async with context.pool.begin() as database:
         # The UPDATE locks the row until the commit, so concurrent guesses are counted in turn.
         result = await database.execute(
             update(SignInCodeRow)

@@ -2,11 +2,22 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
+from email_validator import validate_email
 from pydantic import AfterValidator, EmailStr, Field
 
 from findline.api_model import ApiModel
 
-EmailAddress = Annotated[EmailStr, AfterValidator(str.lower)]
+
+def normalise_address(address: str) -> str:
+    """Returns the lower-case ASCII form, which every SMTP server accepts."""
+    ascii_address = validate_email(address, check_deliverability=False).ascii_email
+    # A mail header would decode "=?…?=" into other text.
+    if ascii_address is None or "=?" in ascii_address:
+        raise ValueError("the part before the @ must be plain ASCII")
+    return ascii_address.lower()
+
+
+EmailAddress = Annotated[EmailStr, AfterValidator(normalise_address)]
 
 
 class CodeRequest(ApiModel):

@@ -24,7 +24,7 @@ async def create_session(context: AppContext, email: str) -> Session:
     """Also creates the account on the address's first sign-in."""
     session_id = uuid4()
     lifetime = timedelta(days=context.settings.session_lifetime_days)
-    async with context.engine.begin() as database:
+    async with context.pool.begin() as database:
         users = await database.execute(
             insert(UserRow)
             .values(id=uuid4(), email=email)
@@ -44,13 +44,13 @@ async def create_session(context: AppContext, email: str) -> Session:
 
 
 async def delete_session(context: AppContext, session_id: UUID) -> None:
-    async with context.engine.begin() as database:
+    async with context.pool.begin() as database:
         await database.execute(delete(SessionRow).where(SessionRow.id == session_id))
 
 
 async def delete_user(context: AppContext, user_id: UUID) -> None:
     """Foreign keys cascade to the user's sessions, sources, OAuth states and log records."""
-    async with context.engine.begin() as database:
+    async with context.pool.begin() as database:
         await database.execute(delete(UserRow).where(UserRow.id == user_id))
 
 
@@ -77,7 +77,7 @@ SessionId = Annotated[UUID, Depends(decode_session_id)]
 
 
 async def get_user_id(context: Context, session_id: SessionId) -> UUID:
-    async with context.engine.connect() as database:
+    async with context.pool.connect() as database:
         user_id = await database.scalar(
             select(SessionRow.user_id).where(SessionRow.id == session_id)
         )

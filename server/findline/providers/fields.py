@@ -1,17 +1,9 @@
 """Field types and conversions that all the providers' response models share."""
 
-from datetime import date
 from typing import Annotated
 
-from pydantic import BeforeValidator, Field
+from pydantic import Field
 
-
-def get_date_part(value: object) -> object:
-    return value[:10] if isinstance(value, str) else value
-
-
-# The services write a day as a timestamp in their own zone. Converting it could change the day.
-CalendarDay = Annotated[date, BeforeValidator(get_date_part)]
 Latitude = Annotated[float, Field(ge=-90, le=90)]
 Longitude = Annotated[float, Field(ge=-180, le=180)]
 Position = tuple[float, float] | tuple[None, None]

@@ -1,6 +1,7 @@
 """Geocaching Australia. A password is exchanged for cookies, and only the cookies are kept."""
 
 import re
+from dataclasses import replace
 
 import httpx2
 from pydantic import TypeAdapter
@@ -137,7 +138,7 @@ class GcAustraliaProvider:
         cache = parse_body(response, responses.LOGS_BY_CODE).get(log.cache_code)
         # The service may remove the tokens from a comment, so they are not compared.
         own_logs = [
-            own_log.model_copy(update={"text": COMMENT_TOKENS.sub("", own_log.text)})
+            replace(own_log, text=COMMENT_TOKENS.sub("", own_log.text))
             for own_log in mapping.map_own_logs(cache, connection.account_id)
         ]
         submitted = log.model_copy(update={"text": COMMENT_TOKENS.sub("", log.text)})

@@ -1,9 +1,16 @@
-"""The one cache schema that every provider maps into."""
+"""The one cache schema that every provider maps into.
+
+A page holds hundreds of these objects, built from values that pydantic has already validated.
+They are dataclasses, which pydantic describes and serialises without validating them again.
+"""
 
 import datetime
+from dataclasses import dataclass
 from enum import StrEnum
 
-from findline.api_model import ApiModel
+from pydantic import with_config
+
+from findline.api_model import API_CONFIG, ApiModel
 from findline.sources.log_schemas import LogType
 
 
@@ -36,14 +43,18 @@ class CacheStatus(StrEnum):
     ARCHIVED = "archived"
 
 
-class CacheAttribute(ApiModel):
+@with_config(API_CONFIG)
+@dataclass(slots=True)
+class CacheAttribute:
     id: str
     """A Groundspeak number such as "1", or an OKAPI A-code such as "A1"."""
     name: str | None
     is_on: bool
 
 
-class CacheChild(ApiModel):
+@with_config(API_CONFIG)
+@dataclass(slots=True)
+class CacheChild:
     code: str
     """The code that a GPX file gives this waypoint, such as PK3A5N1."""
     name: str
@@ -55,7 +66,9 @@ class CacheChild(ApiModel):
     description: str | None
 
 
-class CacheLog(ApiModel):
+@with_config(API_CONFIG)
+@dataclass(slots=True)
+class CacheLog:
     id: str
     type: LogType
     raw_type: str
@@ -66,7 +79,9 @@ class CacheLog(ApiModel):
     text_is_html: bool
 
 
-class Cache(ApiModel):
+@with_config(API_CONFIG)
+@dataclass(slots=True)
+class Cache:
     """A listing. Null means that the service did not send the field, and erases nothing."""
 
     code: str

@@ -69,7 +69,7 @@ async def start_oauth(
 
     async with limit_upstream_time(context.settings.upstream_timeout_seconds):
         start = await provider.start_authorization()
-    async with context.engine.begin() as database:
+    async with context.pool.begin() as database:
         await database.execute(
             insert(OAuthStateRow).values(
                 state_hash=context.keyring.compute_hash("state", definition.kind, start.state),
@@ -89,7 +89,7 @@ async def record_callback(
     """Returns the URL that leads the browser back to the app. grant is None after a denial."""
     is_this_row = OAuthStateRow.state_hash == context.keyring.compute_hash("state", kind, state)
     is_pending = (OAuthStateRow.expires_at > func.now()) & OAuthStateRow.encrypted_grant.is_(None)
-    async with context.engine.begin() as database:
+    async with context.pool.begin() as database:
         result = await database.execute(
             select(OAuthStateRow.return_url, is_pending.label("is_pending"))
             .where(is_this_row)
@@ -123,7 +123,7 @@ async def finish_oauth(
 ) -> Source:
     provider = get_oauth_provider(context, definition)
     code_hash = context.keyring.compute_hash("completion", code)
-    async with context.engine.begin() as database:
+    async with context.pool.begin() as database:
         result = await database.execute(
             delete(OAuthStateRow)
             .where(

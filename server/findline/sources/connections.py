@@ -62,11 +62,11 @@ class StoredConnection:
         self.credentials = credentials
 
     async def mark_revoked(self) -> None:
-        async with self.context.engine.begin() as database:
+        async with self.context.pool.begin() as database:
             await database.execute(self._build_update(None))
 
     async def _exchange_under_lock(self, exchange: Exchange) -> Credentials | None:
-        async with self.context.engine.begin() as database:
+        async with self.context.pool.begin() as database:
             ciphertext = await database.scalar(
                 select(SourceRow.encrypted_credentials)
                 .where(SourceRow.token_ref == self.token_ref)
@@ -97,7 +97,7 @@ class StoredConnection:
 async def load_connection(
     context: AppContext, session_id: UUID, source_id: str
 ) -> StoredConnection:
-    async with context.engine.connect() as database:
+    async with context.pool.connect() as database:
         result = await database.execute(
             SELECT_SOURCE_OF_SESSION, {"session_id": session_id, "source_id": source_id}
         )

@@ -16,7 +16,7 @@ IN_FLIGHT_RETRY_AFTER_SECONDS = 2
 async def deliver_log(
     context: AppContext, session_id: UUID, user_id: UUID, source_id: str, log: LogRequest
 ) -> LogReceipt:
-    store = LogRecordStore(context.engine, user_id, source_id, log)
+    store = LogRecordStore(context.pool, user_id, source_id, log)
     record = await store.load_record()
     if record is not None:
         if (record.source_id, record.content.cache_code) != (source_id, log.cache_code):

@@ -7,8 +7,8 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, Executable, delete, func, select, update
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.ext.asyncio import AsyncEngine
 
+from findline.database import DatabasePool
 from findline.sources.log_schemas import LogContent, LogRequest
 from findline.tables import LogSubmissionRow
 
@@ -29,14 +29,14 @@ class LogRecord:
 
 @dataclass(frozen=True)
 class LogRecordStore:
-    engine: AsyncEngine
+    pool: DatabasePool
     user_id: UUID
     source_id: str
     log: LogRequest
 
     async def load_record(self) -> LogRecord | None:
         remaining_lease = (LogSubmissionRow.lease_expires_at - func.now()).label("remaining_lease")
-        async with self.engine.connect() as database:
+        async with self.pool.connect() as database:
             result = await database.execute(
                 select(LogSubmissionRow, remaining_lease).where(self._match_row())
             )
@@ -79,7 +79,7 @@ class LogRecordStore:
             )
             .returning(LogSubmissionRow.attempt_id)
         )
-        async with self.engine.begin() as database:
+        async with self.pool.begin() as database:
             return await database.scalar(statement) is not None
 
     async def mark_sent(self, remote_id: str) -> None:
@@ -103,7 +103,7 @@ class LogRecordStore:
 
     async def load_other_remote_ids(self) -> set[str | None]:
         """Returns the remote ids of the user's other logs on the same cache."""
-        async with self.engine.connect() as database:
+        async with self.pool.connect() as database:
             remote_ids = await database.scalars(
                 select(LogSubmissionRow.remote_id).where(
                     LogSubmissionRow.user_id == self.user_id,
@@ -122,5 +122,5 @@ class LogRecordStore:
         return self._match_row() & is_this_attempt & LogSubmissionRow.remote_id.is_(None)
 
     async def _execute_statement(self, statement: Executable) -> None:
-        async with self.engine.begin() as database:
+        async with self.pool.begin() as database:
             await database.execute(statement)

@@ -36,7 +36,7 @@ def build_source(
 
 
 async def load_sources(context: AppContext, user_id: UUID) -> list[Source]:
-    async with context.engine.connect() as database:
+    async with context.pool.connect() as database:
         result = await database.execute(select(SourceRow).where(SourceRow.user_id == user_id))
         rows = {row["source_id"]: row for row in result.mappings()}
 
@@ -63,7 +63,7 @@ async def save_source(
         "username": sign_in.account.username,
         "encrypted_credentials": context.keyring.encrypt_values(sign_in.credentials),
     }
-    async with context.engine.begin() as database:
+    async with context.pool.begin() as database:
         await database.execute(
             insert(SourceRow)
             .values(user_id=user_id, source_id=definition.id, **values)
@@ -76,7 +76,7 @@ async def save_source(
 
 async def delete_source(context: AppContext, user_id: UUID, source_id: str) -> None:
     """Keeps the log records, so that a log is not posted again after a reconnection."""
-    async with context.engine.begin() as database:
+    async with context.pool.begin() as database:
         for table in (SourceRow, OAuthStateRow):
             await database.execute(
                 delete(table).where(table.user_id == user_id, table.source_id == source_id)

@@ -107,10 +107,10 @@ def map_child(waypoint: GcWaypoint, index: int, cache_code: str) -> CacheChild:
 def map_log(log: GcLog) -> CacheLog:
     return CacheLog(
         id=log.reference_code,
-        type=LOG_TYPE_BY_ID.get(log.geocache_log_type.id, LogType.NOTE),
-        raw_type=log.geocache_log_type.name or "Other",
-        date=log.logged_date,
-        author=log.owner.username if log.owner else None,
+        type=LOG_TYPE_BY_ID.get(log.type_id, LogType.NOTE),
+        raw_type=log.type_name or "Other",
+        date=log.logged_date.date(),
+        author=log.author,
         text=log.text or "",
         text_is_html=False,
     )
@@ -152,7 +152,7 @@ def map_cache(cache: GcCache) -> Cache:
         difficulty=normalise_rating(cache.difficulty),
         terrain=normalise_rating(cache.terrain),
         owner=cache.owner_alias,
-        hidden_date=cache.placed_date,
+        hidden_date=cache.placed_date.date() if cache.placed_date else None,
         time_zone=cache.iana_timezone_id,
         url=cache.url,
         attribution=None,

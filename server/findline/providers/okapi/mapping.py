@@ -118,8 +118,8 @@ def map_log(log: OkapiLog) -> CacheLog:
         id=log.uuid,
         type=LOG_TYPE_BY_NAME.get(log.type.lower(), LogType.NOTE),
         raw_type=log.type,
-        date=log.date,
-        author=log.user.username,
+        date=log.date.date(),
+        author=log.username,
         text=log.comment or "",
         text_is_html=True,
     )
@@ -127,7 +127,7 @@ def map_log(log: OkapiLog) -> CacheLog:
 
 def map_own_logs(cache: OkapiCacheLogs | None, account_id: str) -> list[CacheLog]:
     logs = cache.latest_logs if cache else []
-    return [map_log(log) for log in logs if log.user.uuid == account_id]
+    return [map_log(log) for log in logs if log.user_uuid == account_id]
 
 
 def map_cache(cache: OkapiCache, *, short_description_is_html: bool) -> Cache:
@@ -161,7 +161,7 @@ def map_cache(cache: OkapiCache, *, short_description_is_html: bool) -> Cache:
         difficulty=normalise_rating(cache.difficulty),
         terrain=normalise_rating(cache.terrain),
         owner=cache.owner.username if cache.owner else None,
-        hidden_date=cache.date_hidden,
+        hidden_date=cache.date_hidden.date() if cache.date_hidden else None,
         time_zone=None,
         url=cache.url,
         attribution=attribution,
