@@ -12,4 +12,4 @@ export const SEARCH_DEBOUNCE_MS = 200;
 export const SORT_ORIGIN_TOLERANCE_M = 50;
 
 /** A row costs several times more through an index than in a table scan, so a page tries no larger index range. */
-export const MAX_RANGE_ROW_COUNT = 12_000;
+export const MAX_RANGE_ROW_COUNT = 6000;

@@ -1,4 +1,4 @@
-import { count, gte, lte, type SQL, sql } from 'drizzle-orm';
+import { gte, lte, type SQL, sql } from 'drizzle-orm';
 
 import { MAX_RANGE_ROW_COUNT } from '../../config/waypointLimits';
 import type { Database } from '../../database/connection';
@@ -7,7 +7,7 @@ import type { BoundingBox, Coordinates } from '../../types/geo';
 import { EARTH_RADIUS_M, normalizeLongitude, toDegrees, toRadians } from '../../utils/geodesy';
 import { buildBoundsCondition, matchAll } from './conditions';
 import type { Cursor } from './cursor';
-import { buildSquaredChord } from './sortValue';
+import { SORT_VALUE } from './sortValue';
 
 // An index range is a condition that an index can answer, and that matches a prefix of the sort order.
 // A page that is full within a range is therefore the right page.
@@ -38,14 +38,10 @@ function getEnclosingBounds(centre: Coordinates, angularRadius: number): Boundin
 
 /** Reads the position index only, and stops counting at MAX_RANGE_ROW_COUNT. */
 async function countRange(database: Database, condition: SQL): Promise<number> {
-  const range = database
-    .select({ lat: waypoints.displayLat })
-    .from(waypoints)
-    .where(condition)
-    .limit(MAX_RANGE_ROW_COUNT)
-    .as('range');
-  const row = await database.select({ rowCount: count() }).from(range).get();
-  return row?.rowCount ?? 0;
+  const [rowCount] = await database.get<[number]>(
+    sql`select count(*) from (select 1 from ${waypoints} where ${condition} limit ${MAX_RANGE_ROW_COUNT})`,
+  );
+  return rowCount;
 }
 
 /** Returns the first result of readRange that is not null, trying ever larger circles that hold over limit rows. */
@@ -67,7 +63,7 @@ export async function searchDistanceRanges<Result>(
     if (rowCount === MAX_RANGE_ROW_COUNT) break;
     if (rowCount <= limit) continue;
 
-    const isInCircle = sql`${buildSquaredChord(origin)} <= ${(2 * Math.sin(angle / 2)) ** 2}`;
+    const isInCircle = lte(SORT_VALUE, (2 * Math.sin(angle / 2)) ** 2);
     const result = await readRange(matchAll(isInBounds, isInCircle));
     if (result) return result;
   }

@@ -5,6 +5,11 @@ import type { WaypointSort } from '../../types/filter';
 import type { Coordinates } from '../../types/geo';
 import { getUnitVector } from '../../utils/geodesy';
 
+const SORT_VALUE_ALIAS = 'sort_value';
+
+/** Refers to the result of buildSortValue in the query that selects it. */
+export const SORT_VALUE = sql`${sql.identifier(SORT_VALUE_ALIAS)}`;
+
 /** Greater in magnitude than every real sort value. */
 const MISSING_SORT_VALUE = 1e12;
 
@@ -12,7 +17,7 @@ const MISSING_SORT_VALUE = 1e12;
  * The squared chord between unit vectors grows with the great-circle distance and needs no trigonometry.
  * Unlike the dot product, it keeps its precision for points that are centimetres apart.
  */
-export function buildSquaredChord(origin: Coordinates): SQL<number | null> {
+function buildSquaredChord(origin: Coordinates): SQL<number | null> {
   const { x, y, z } = getUnitVector(origin);
   const { unitX, unitY, unitZ } = waypoints;
   return sql`((${unitX} - ${x}) * (${unitX} - ${x})
@@ -45,7 +50,7 @@ export function buildSortValue(
   sort: WaypointSort,
   origin: Coordinates | null,
   isReversed: boolean,
-): SQL<number> {
+): SQL.Aliased<number> {
   const missingValue = isReversed ? -MISSING_SORT_VALUE : MISSING_SORT_VALUE;
-  return sql`coalesce(${buildNullableSortValue(sort, origin)}, ${missingValue})`;
+  return sql<number>`coalesce(${buildNullableSortValue(sort, origin)}, ${missingValue})`.as(SORT_VALUE_ALIAS);
 }

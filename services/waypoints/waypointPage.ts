@@ -5,12 +5,14 @@ import type { Database } from '../../database/connection';
 import { type Waypoint, waypoints } from '../../database/schema/waypoints';
 import type { WaypointFilter, WaypointSort } from '../../types/filter';
 import type { BoundingBox, Coordinates } from '../../types/geo';
+import type { SqlValue } from '../../types/sql';
 import type { ServiceContext } from '../ServiceContext';
 import { buildBoundsCondition, isInIdSet, matchAll } from './conditions';
 import { decodeCursor, encodeCursor } from './cursor';
 import { buildFilterCondition } from './filterCondition';
 import { buildNameRange, searchDistanceRanges } from './indexRanges';
-import { buildSortValue } from './sortValue';
+import { buildSortValue, SORT_VALUE } from './sortValue';
+import { parseWaypoint, WAYPOINT_COLUMNS } from './waypointRows';
 
 export interface PageOptions {
   /** By default nearest, A to Z, easiest, most favourites or newest first. Ties are in name order. */
@@ -39,25 +41,26 @@ async function readPage(database: Database, condition: SQL, options: PageOptions
   const cursor = options.cursor ? decodeCursor(options.cursor) : null;
   const sortValue = buildSortValue(sort, origin, isReversed);
   const nameKeys = [waypoints.sortName, waypoints.id];
-  const allKeys = [sortValue, ...nameKeys];
+  const allKeys = [SORT_VALUE, ...nameKeys];
   const isAfterCursor = cursor ? sql`${allKeys} ${isReversed ? sql`<` : sql`>`} ${cursor}` : undefined;
 
   /** Reads one row more than limit, which shows whether another page follows. */
-  function readRows(range: SQL | undefined, keys = allKeys) {
+  function readRows(range: SQL | undefined, keys = allKeys): Promise<SqlValue[][]> {
     return database
-      .select({ waypoint: waypoints, sortValue })
+      .select({ columns: WAYPOINT_COLUMNS, sortValue })
       .from(waypoints)
       .where(matchAll(range, condition, isAfterCursor))
       .orderBy(...keys.map((key) => (isReversed ? desc(key) : asc(key))))
-      .limit(limit + 1);
+      .limit(limit + 1)
+      .values() as Promise<SqlValue[][]>;
   }
 
-  async function readFullPage(range: SQL, keys = allKeys) {
+  async function readFullPage(range: SQL, keys = allKeys): Promise<SqlValue[][] | null> {
     const rows = await readRows(range, keys);
     return rows.length > limit ? rows : null;
   }
 
-  function readThroughIndex() {
+  async function readThroughIndex(): Promise<SqlValue[][] | null> {
     if (isReversed) return null;
     if (sort === 'distance' && origin)
       return searchDistanceRanges(database, origin, cursor, limit, readFullPage);
@@ -67,12 +70,12 @@ async function readPage(database: Database, condition: SQL, options: PageOptions
   }
 
   const rows = (await readThroughIndex()) ?? (await readRows(undefined));
-  const lastRow = rows.length > limit ? rows[limit - 1] : undefined;
+  const pageWaypoints = rows.slice(0, limit).map(parseWaypoint);
+  const last = pageWaypoints.at(-1);
+  const lastSortValue = Number(rows[limit - 1]?.at(-1));
   return {
-    waypoints: rows.slice(0, limit).map((row) => row.waypoint),
-    nextCursor: lastRow
-      ? encodeCursor([lastRow.sortValue, lastRow.waypoint.sortName, lastRow.waypoint.id])
-      : null,
+    waypoints: pageWaypoints,
+    nextCursor: last && rows.length > limit ? encodeCursor([lastSortValue, last.sortName, last.id]) : null,
   };
 }
 
