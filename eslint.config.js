@@ -60,7 +60,10 @@ module.exports = defineConfig([
     rules: {
       'no-restricted-imports': [
         'error',
-        { paths: ['react', 'react-native'], patterns: ['expo*', '**/platform/native/**', '**/style/theme'] },
+        {
+          paths: ['react', 'react-native'],
+          patterns: ['expo', 'expo-*', '**/platform/native/**', '**/style/theme'],
+        },
       ],
     },
   },

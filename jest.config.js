@@ -16,6 +16,8 @@ const TRANSPILED_PACKAGES = [
   'reanimated-color-picker',
   'react-error-boundary',
   'entities',
+  'stringify-entities',
+  'character-entities',
   'cheap-ruler',
   'flatbush',
   'flatqueue',

@@ -1,4 +1,5 @@
 import { configure } from '@testing-library/react-native';
+import { NativeModules } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
@@ -22,3 +23,14 @@ jest.mock('expo/virtual/streams', () => ({}), { virtual: true });
 
 // The test renderer has no native view handles, and the bottom sheet warns about each that it cannot find.
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+
+// The library's mock lacks these two events of its native modules.
+Object.assign(NativeModules.RNMBXModule.EventTypes, {
+  CameraChanged: 'CameraChanged',
+  MapLoadingError: 'MapLoadingError',
+});
+
+// The app renders when real SQLite queries and timers finish, which no act() call can enclose. Tests wait for the result.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});

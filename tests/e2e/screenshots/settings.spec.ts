@@ -56,6 +56,7 @@ test('compass', async ({ page }) => {
   await openCompass(page);
   await capture(page, 'compass');
   await press(page, 'Found');
+  await expect(page.getByText(/Next unfound/).last()).toBeVisible();
   await capture(page, 'compass-next-target');
   await press(page, 'More options');
   await press(page, 'Remove target');

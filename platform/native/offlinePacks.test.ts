@@ -1,0 +1,77 @@
+import { offlineManager } from '@rnmapbox/maps';
+
+import { createMapboxOfflinePacks } from './offlinePacks';
+
+jest.mock('./map/accessToken');
+
+const BOUNDS = { south: 51.6, west: 10.3, north: 51.9, east: 11 };
+const REQUEST = {
+  id: 'pack-1',
+  name: 'Harz',
+  styleUrl: 'mapbox://styles/mapbox/outdoors-v12',
+  bounds: BOUNDS,
+  minZoom: 0,
+  maxZoom: 16,
+};
+
+function startDownload(
+  simulateEvents,
+  { onProgress = jest.fn(), signal = new AbortController().signal } = {},
+) {
+  jest
+    .spyOn(offlineManager, 'createPack')
+    .mockImplementation(async (_options, emitProgress, emitError) => simulateEvents(emitProgress, emitError));
+  return createMapboxOfflinePacks('pk.test').downloadPack(REQUEST, onProgress, signal);
+}
+
+test('the bounds are passed as north-east, then south-west, longitude first', async () => {
+  await startDownload((emitProgress) => emitProgress(null, { state: 'complete' }));
+
+  expect(offlineManager.createPack.mock.lastCall[0].bounds).toEqual([
+    [11, 51.9],
+    [10.3, 51.6],
+  ]);
+});
+
+test('a percentage is reported as a fraction', async () => {
+  const onProgress = jest.fn();
+
+  await startDownload(
+    (emitProgress) => {
+      emitProgress(null, { state: 'active', percentage: 40 });
+      emitProgress(null, { state: 'complete', percentage: 100 });
+    },
+    { onProgress },
+  );
+
+  expect(onProgress.mock.calls).toEqual([[0.4]]);
+});
+
+test('an error event rejects the download', async () => {
+  await expect(
+    startDownload((_emitProgress, emitError) => emitError(null, { message: 'disk full' })),
+  ).rejects.toThrow('disk full');
+});
+
+test('an abort ends the download', async () => {
+  const controller = new AbortController();
+
+  await expect(
+    startDownload(() => controller.abort(), { signal: controller.signal }),
+  ).resolves.toBeUndefined();
+});
+
+test('a pack with missing resources is listed as incomplete', async () => {
+  const status = async () => ({
+    completedResourceSize: 900,
+    completedResourceCount: 3,
+    requiredResourceCount: 4,
+  });
+  jest
+    .spyOn(offlineManager, 'getPacks')
+    .mockResolvedValue([{ name: 'pack-1', metadata: { title: 'Harz', bounds: BOUNDS }, status }]);
+
+  expect(await createMapboxOfflinePacks('pk.test').listPacks()).toEqual([
+    { id: 'pack-1', name: 'Harz', bounds: BOUNDS, bytes: 900, isComplete: false },
+  ]);
+});
