@@ -7,20 +7,22 @@ import { useWaypointDetail } from '../../hooks/detail/useWaypointDetail';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { createThemedStyles, radius, spacing, useTheme } from '../../style/theme';
 import { QuickLogButtons } from '../log/QuickLogButtons';
+import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { MapCard } from './MapCard';
 import { TargetSummary } from './TargetSummary';
 
 /** Below this width the log buttons take a line of their own. */
-const LOG_BUTTONS_WIDTH = 220;
+const MAIN_ACTIONS_WIDTH = 220;
 
 interface GuidanceCardProps {
   target: Waypoint;
   onOpenTarget: () => void;
+  onRemoveTarget: () => void;
 }
 
-export function GuidanceCard({ target, onOpenTarget }: GuidanceCardProps): ReactElement {
+export function GuidanceCard({ target, onOpenTarget, onRemoveTarget }: GuidanceCardProps): ReactElement {
   const styles = useStyles();
   const { colours } = useTheme();
   const { t } = useTranslation();
@@ -29,6 +31,7 @@ export function GuidanceCard({ target, onOpenTarget }: GuidanceCardProps): React
   const [isHintShown, setIsHintShown] = useState(false);
   // A stage or a final is logged, and has its hint, under its cache.
   const cacheDetail = useWaypointDetail(target.parentId ?? target.id).data;
+  const cache = cacheDetail?.waypoint;
   const hint = cacheDetail?.details.hint;
 
   return (
@@ -41,11 +44,21 @@ export function GuidanceCard({ target, onOpenTarget }: GuidanceCardProps): React
           </View>
         ) : null}
         <View style={styles.actions}>
-          {cacheDetail?.waypoint.kind === 'cache' && (
-            <View style={[styles.logButtons, { flexBasis: LOG_BUTTONS_WIDTH * fontScale }]}>
-              <QuickLogButtons waypointId={cacheDetail.waypoint.id} isCompact />
-            </View>
-          )}
+          <View style={[styles.mainActions, { flexBasis: MAIN_ACTIONS_WIDTH * fontScale }]}>
+            {cache?.kind === 'cache' && !cache.found ? (
+              <QuickLogButtons waypointId={cache.id} isCompact />
+            ) : (
+              cache && (
+                <Button
+                  title={t('map.menu.removeTarget')}
+                  icon="near-me-disabled"
+                  variant="secondary"
+                  isCompact
+                  onPress={onRemoveTarget}
+                />
+              )
+            )}
+          </View>
           <View style={styles.tools}>
             {hint ? (
               <IconButton
@@ -74,7 +87,7 @@ const useStyles = createThemedStyles(({ colours, tones }) => ({
   content: { padding: 14, gap: spacing.md },
   hint: { padding: spacing.md, borderRadius: radius.card, backgroundColor: tones.warning.background },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  logButtons: { flexGrow: 100, flexShrink: 1 },
+  mainActions: { flexGrow: 100, flexShrink: 1 },
   tools: { flexGrow: 1, flexDirection: 'row', gap: spacing.sm },
   tool: { flexGrow: 1, borderRadius: radius.card, backgroundColor: colours.surfaceSubtle },
 }));

@@ -20,7 +20,7 @@ export function MapBottomCards({
   onHeightChange,
 }: MapBottomCardsProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
-  const { target } = useTarget();
+  const { target, removeTarget } = useTarget();
   return (
     <View
       style={[styles.cards, { paddingBottom: Math.max(bottom, spacing.md) }]}
@@ -30,7 +30,12 @@ export function MapBottomCards({
       <NextTargetOffer />
       {/* The key hides the hint again for a new target. */}
       {target && (
-        <GuidanceCard key={target.id} target={target} onOpenTarget={() => onOpenWaypoint(target.id)} />
+        <GuidanceCard
+          key={target.id}
+          target={target}
+          onOpenTarget={() => onOpenWaypoint(target.id)}
+          onRemoveTarget={removeTarget}
+        />
       )}
     </View>
   );

@@ -15,6 +15,7 @@ import { createThemedStyles, radius, sizes, spacing, useTheme } from '../../styl
 import type { Coordinates } from '../../types/geo';
 import { Text } from '../ui/Text';
 import { OverlaySource } from './OverlaySource';
+import { PositionAreaSource } from './PositionAreaSource';
 import { PositionSource } from './PositionSource';
 import { SearchMarkerSource } from './SearchMarkerSource';
 import { TargetLineSource } from './TargetLineSource';
@@ -74,6 +75,7 @@ export function MapCanvas({
       >
         <OverlaySource MapSource={MapSource} />
         <WaypointSources MapSource={MapSource} {...loadedMarkers}>
+          <PositionAreaSource MapSource={MapSource} />
           <TargetLineSource MapSource={MapSource} />
         </WaypointSources>
         <SearchMarkerSource MapSource={MapSource} />

@@ -1,19 +1,12 @@
-import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useMemo } from 'react';
 
-import { useHeading } from '../../hooks/location/useHeading';
 import { usePosition } from '../../hooks/location/usePosition';
 import type { MapComponents } from '../../platform/map';
-import { buildPositionFeatures } from '../../services/map/mapFeatures';
-import { POSITION_LAYERS } from '../../services/map/mapLayers';
-
-/** The compass jitters by a few degrees, and each new value redraws the map. */
-const HEADING_STEP_DEGREES = 5;
+import { buildPointFeatures } from '../../services/map/mapFeatures';
+import { POSITION_DOT_LAYERS } from '../../services/map/mapLayers';
 
 export function PositionSource({ MapSource }: Pick<MapComponents, 'MapSource'>): ReactElement {
   const position = usePosition();
-  const { degrees } = useHeading(useIsFocused());
-  const heading = degrees === null ? null : Math.round(degrees / HEADING_STEP_DEGREES) * HEADING_STEP_DEGREES;
-  const features = useMemo(() => buildPositionFeatures(position, heading), [position, heading]);
-  return <MapSource id="position" features={features} layers={POSITION_LAYERS} />;
+  const features = useMemo(() => buildPointFeatures(position), [position]);
+  return <MapSource id="position" features={features} layers={POSITION_DOT_LAYERS} />;
 }

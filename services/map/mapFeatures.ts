@@ -139,18 +139,18 @@ export function buildTargetLineFeatures(
   ]);
 }
 
-/** The accuracy circle and the dot. The dot has the property `heading` when headingDegrees is known. */
-export function buildPositionFeatures(
+/** The accuracy circle, and the point of the heading cone when heading is known. */
+export function buildPositionAreaFeatures(
   position: Position | null,
-  headingDegrees: number | null,
+  heading: number | null,
 ): FeatureCollection {
   if (!position) return NO_FEATURES;
-  return createFeatureCollection([
-    createCircle(position, position.accuracyM, ACCURACY_RING),
-    createPoint(position, headingDegrees === null ? {} : { heading: headingDegrees }),
-  ]);
+  const accuracyCircle = createCircle(position, position.accuracyM, ACCURACY_RING);
+  return createFeatureCollection(
+    heading === null ? [accuracyCircle] : [accuracyCircle, createPoint(position, { heading })],
+  );
 }
 
-export function buildSearchMarkerFeatures(coordinates: Coordinates | null): FeatureCollection {
+export function buildPointFeatures(coordinates: Coordinates | null): FeatureCollection {
   return coordinates ? createFeatureCollection([createPoint(coordinates, {})]) : NO_FEATURES;
 }

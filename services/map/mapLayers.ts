@@ -100,7 +100,8 @@ export const SEARCH_MARKER_LAYERS: MapLayer[] = [
   },
 ];
 
-export const POSITION_LAYERS: MapLayer[] = [
+/** Drawn below the pins, so that they do not tint the target. */
+export const POSITION_AREA_LAYERS: MapLayer[] = [
   {
     id: 'position-accuracy',
     type: 'fill',
@@ -110,19 +111,20 @@ export const POSITION_LAYERS: MapLayer[] = [
   {
     id: 'position-heading',
     type: 'symbol',
-    filter: ['has', 'heading'],
+    filter: IS_POINT,
     layout: { ...UNCULLED_SYMBOLS, iconImage: HEADING_IMAGE_NAME, iconRotate: ['get', 'heading'] },
   },
+];
+
+export const POSITION_DOT_LAYERS: MapLayer[] = [
   {
     id: 'position-halo',
     type: 'circle',
-    filter: IS_POINT,
     paint: { circleColor: primary, circleOpacity: 0.3, circleRadius: 17, circleBlur: 0.5 },
   },
   {
     id: 'position-dot',
     type: 'circle',
-    filter: IS_POINT,
     paint: { circleColor: primary, circleRadius: 7.5, circleStrokeColor: outline, circleStrokeWidth: 3 },
   },
 ];

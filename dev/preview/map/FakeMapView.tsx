@@ -47,7 +47,9 @@ export function FakeMapView({
   const getProps = useEffectEvent(() => ({ ...props, mapStyle, images, isDark }));
 
   useImperativeHandle(ref, () => ({
-    moveCamera: ({ center, zoom }, duration) => void mapRef.current?.easeTo({ center, zoom, duration }),
+    // The container has no size while another screen is on top, and an animation keeps the size that it starts with.
+    moveCamera: ({ center, zoom }, duration) =>
+      void mapRef.current?.resize().easeTo({ center, zoom, duration }),
   }));
 
   useEffect(() => {

@@ -90,15 +90,18 @@ test('selection and target', async ({ page, context }) => {
     lon,
   });
   await press(page, 'Hide hint');
-  await press(page, 'Found');
   await waitForMap(page);
   await capture(page, 'map-arrived');
+  await press(page, 'Found');
+  await expect(page.getByRole('button', { name: 'Remove target' })).toBeVisible();
+  await capture(page, 'map-found');
 });
 
 test('overlapping pins', async ({ page }) => {
   await openDemo(page);
   await moveMap(page, { lat: 52.377, lon: 4.908 }, 12);
   await tapPin(page, await findIdByName(page, 'Dyke Walk 3: The Pump'));
+  await expect(page.getByRole('button', { name: /^Dyke Walk 4/ })).toBeInViewport({ ratio: 1 });
   await capture(page, 'map-choice');
 });
 
