@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, useWindowDimensions, View } from 'react-native';
 
 import { useVariableText } from '../../hooks/formula/useVariables';
+import { isCalculated } from '../../services/formulas/calculatedVariables';
 import { getLetterValue } from '../../services/formulas/expressionFunctions';
 import type { VariableOwner } from '../../services/formulas/variableScopes';
 import { createThemedStyles, radius, sizes, spacing } from '../../style/theme';
@@ -32,9 +33,10 @@ export function VariableField({
   const { fontScale } = useWindowDimensions();
   const { text, error, setText, retry } = useVariableText(owner, name, storedValue);
   const isMissing = text.trim() === '' && !inheritedValue;
-  const letterValue = getLetterValue(text);
+  const isCalculation = isCalculated(text);
+  const letterValue = isCalculation ? 0 : getLetterValue(text);
   return (
-    <View style={[styles.row, { flexBasis: MIN_FIELD_WIDTH * fontScale }]}>
+    <View style={[styles.row, { flexBasis: isCalculation ? '100%' : MIN_FIELD_WIDTH * fontScale }]}>
       <View aria-hidden style={[styles.name, isMissing && styles.missingName]}>
         <Text weight="700" colour={isMissing ? 'warningText' : 'link'} isMonospace>
           {name}

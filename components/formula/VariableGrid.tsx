@@ -23,7 +23,7 @@ export function VariableGrid({ footnote, onAdd, children }: VariableGridProps): 
         <Chip icon="add" title={t('formulas.variables.add')} onPress={onAdd} />
       </ChipGroup>
       <Text variant="subhead" colour="textMuted">
-        {footnote}
+        {footnote} {children.length > 0 && t('formulas.variables.help')}
       </Text>
     </View>
   );

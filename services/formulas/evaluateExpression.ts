@@ -6,7 +6,15 @@ import { ADJACENT_OPERATOR, SPACED_OPERATOR } from './parseExpression';
 export type VariableValues = Readonly<Record<string, string>>;
 
 export type ExpressionProblemKind =
-  'syntax' | 'notNumber' | 'notWord' | 'divisionByZero' | 'fraction' | 'negative' | 'tooLarge';
+  | 'syntax'
+  | 'notNumber'
+  | 'notWord'
+  | 'divisionByZero'
+  | 'fraction'
+  | 'negative'
+  | 'tooLarge'
+  | 'circular'
+  | 'variableSyntax';
 
 export class ExpressionError extends Error {
   constructor(

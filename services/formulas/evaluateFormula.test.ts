@@ -3,7 +3,22 @@ import fc from 'fast-check';
 import { evaluateFormula } from './evaluateFormula';
 
 const CACHE = { lat: 52.37, lon: 4.89 };
-const VALUES = { A: '1', B: '2', C: '3', D: '4', E: '5', F: '6', G: '07', W: 'Éa b' };
+const VALUES = {
+  A: '1',
+  B: '2',
+  C: '3',
+  D: '4',
+  E: '5',
+  F: '6',
+  G: '07',
+  W: 'Éa b',
+  x: '= y×100 + A',
+  y: '=B+C',
+  P: '=Q',
+  Q: '=P+1',
+  R: '=A+',
+  S: '=Z',
+};
 
 const evaluateDecimals = (decimals) => evaluateFormula(`N 52° 22.${decimals} E 004° 53.456`, VALUES, CACHE);
 
@@ -26,6 +41,10 @@ test.each([
   ['ABC + 100', '223'],
   ['A+1 B+1 C+1', '234'],
   ['GA', '071'],
+  ['AAA', '111'],
+  ['xxx', '501'],
+  ['(A+B) x 100', '300'],
+  ['Bx60-10', '110'],
   ['(A/49*49)00', '100'],
   ['(D*1.5)(D*0,5)0', '620'],
   ['digitsum(DEF)0', '150'],
@@ -61,6 +80,9 @@ test.each([
   ['W00', 'notNumber', 'Éa b'],
   ['lettervalue(A)', 'notWord', '1'],
   ['(99999999*99999999*99999999)', 'tooLarge', ''],
+  ['S00', 'missing', 'Z'],
+  ['P00', 'circular', 'P'],
+  ['R00', 'variableSyntax', 'R'],
   ['(A+', 'syntax', ''],
   ['(A+)BC', 'syntax', ''],
   ['()BC', 'syntax', ''],

@@ -2,6 +2,7 @@ import { FAR_FROM_CACHE_M } from '../../config/puzzles';
 import type { Coordinates } from '../../types/geo';
 import { type CoordinatesProblem, isWest, validateCoordinates } from '../../utils/coordinates';
 import { getDistanceM } from '../../utils/geodesy';
+import { calculateValues, listDependencies } from './calculatedVariables';
 import {
   evaluateExpression,
   ExpressionError,
@@ -9,6 +10,7 @@ import {
   toDigits,
   type VariableValues,
 } from './evaluateExpression';
+import type { ParsedExpression } from './parseExpression';
 import { type ParsedHalf, parseFormula } from './parseFormula';
 
 export interface FormulaProblem {
@@ -37,10 +39,19 @@ interface EvaluatedHalf {
   angle: number | null;
 }
 
+/** A placeholder such as "xxx" takes a value of several digits once, and repeats a single digit. */
+function evaluateDigits(
+  { root, variableNames, isPlaceholder }: ParsedExpression,
+  values: VariableValues,
+): string {
+  const value = values[variableNames[0] ?? ''] ?? '';
+  return toDigits(isPlaceholder && value.length > 1 ? value : evaluateExpression(root, values));
+}
+
 function evaluateHalf(half: ParsedHalf, values: VariableValues, isNegative: boolean): EvaluatedHalf {
-  const degrees = toDigits(evaluateExpression(half.degrees.root, values));
-  const wholeMinutes = toDigits(evaluateExpression(half.minutes.root, values));
-  const decimals = toDigits(evaluateExpression(half.decimals.root, values));
+  const degrees = evaluateDigits(half.degrees, values);
+  const wholeMinutes = evaluateDigits(half.minutes, values);
+  const decimals = evaluateDigits(half.decimals, values);
   const minutes = `${wholeMinutes}.${decimals}`;
   return {
     text: `${half.hemisphere} ${degrees}° ${minutes}`,
@@ -67,7 +78,8 @@ export function evaluateFormula(
   const parsedFormula = parseFormula(formula);
   if (!parsedFormula) return createFailure([], { kind: 'syntax', value: '' });
 
-  const { variableNames, latitude, longitude } = parsedFormula;
+  const { latitude, longitude } = parsedFormula;
+  const variableNames = listDependencies(parsedFormula.variableNames, values);
   const missingNames = variableNames.filter((name) => !values[name]);
   if (missingNames.length > 0) {
     return createFailure(variableNames, { kind: 'missing', value: missingNames.join(', ') });
@@ -76,8 +88,9 @@ export function evaluateFormula(
   let lat: EvaluatedHalf;
   let lon: EvaluatedHalf;
   try {
-    lat = evaluateHalf(latitude, values, latitude.hemisphere === 'S');
-    lon = evaluateHalf(longitude, values, isWest(longitude.hemisphere, cacheCoordinates));
+    const results = calculateValues(variableNames, values);
+    lat = evaluateHalf(latitude, results, latitude.hemisphere === 'S');
+    lon = evaluateHalf(longitude, results, isWest(longitude.hemisphere, cacheCoordinates));
   } catch (error) {
     if (!(error instanceof ExpressionError)) throw error;
     return createFailure(variableNames, { kind: error.kind, value: error.value });

@@ -10,6 +10,8 @@ test.each([
   'N 52° 22. (A + B) (C - 2) [D x 3] E 004° 53. (E + 1) F (A - C)',
   'S 33° 51.(A*B)+12 W 070° 29.DEF + 100',
   'N 52° 22.ABC and E 004° 53.DEF',
+  'N52° 22.xxx | E004° 53.yyy',
+  'N 52°. 22.ABC; E 004°. 53.DEF',
   'N AB° CD.EFG E HIJ° KL.MNO',
   'N 52° 22.digitsum(A)BC E 004° 53.AB digitsum(C)',
 ])('the scan finds %s in a sentence', (formula) => {

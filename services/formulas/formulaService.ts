@@ -8,7 +8,7 @@ import { getNameColumns, insertUserWaypoint, readWaypoint, updateWaypoint } from
 import type { ServiceContext } from '../ServiceContext';
 import { hasMembership } from '../waypoints/conditions';
 import type { VariableValues } from './evaluateExpression';
-import { parseFormula } from './parseFormula';
+import { evaluateFormula } from './evaluateFormula';
 import { readFormulas, updateFormulaPositions, writeFormula } from './updateFormulaPositions';
 import {
   readVariableScopes,
@@ -98,7 +98,7 @@ export function createFormulaService({
       );
       const missingNames = formulas.flatMap(({ formula, cacheId }) => {
         const values = resolveValues(scopesByCacheId.get(cacheId) ?? []);
-        return (parseFormula(formula)?.variableNames ?? []).filter((name) => !values[name]);
+        return evaluateFormula(formula, values, null).variableNames.filter((name) => !values[name]);
       });
       return {
         listName: list.name,

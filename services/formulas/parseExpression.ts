@@ -20,7 +20,10 @@ const MULTIPLICATION_X = /([A-Z\d)\]}]\s?)x(?=\s?[A-Z\d([{])/g;
 
 export interface ParsedExpression {
   root: jsep.Expression;
+  /** One element for each occurrence. */
   variableNames: string[];
+  /** True for one letter repeated, as in "xxx". */
+  isPlaceholder: boolean;
 }
 
 function normalizeToken(token: string): string {
@@ -34,9 +37,9 @@ function normalizeToken(token: string): string {
   return token.length > 1 ? normalizedToken.toLowerCase() : normalizedToken;
 }
 
-/** Between two operands in brackets, "x" is a multiplication sign. Elsewhere it is a variable. */
+/** Between two operands of a calculation, "x" is a multiplication sign. In "1x3" it is a variable. */
 function replaceMultiplicationX(text: string): string {
-  return text.replace(/[([{][^)\]}]*[)\]}]/g, (group) => group.replace(MULTIPLICATION_X, '$1*'));
+  return /[-+*/([{]| x /.test(text) ? text.replace(MULTIPLICATION_X, '$1*') : text;
 }
 
 /** Makes each concatenation an explicit operator, which is the only notation that jsep lacks. */
@@ -65,7 +68,11 @@ export function parseExpression(text: string): ParsedExpression | null {
   const source = joinTokens(tokens);
   if (source === '' || /\(\)|\*\*/.test(source)) return null;
   try {
-    return { root: jsep(source), variableNames: tokens.filter((token) => /^[A-Za-z]$/.test(token)) };
+    return {
+      root: jsep(source),
+      variableNames: tokens.filter((token) => /^[A-Za-z]$/.test(token)),
+      isPlaceholder: /^([A-Za-z])\1+$/.test(text.trim()),
+    };
   } catch {
     // jsep throws on an unclosed bracket or a missing operand.
     return null;

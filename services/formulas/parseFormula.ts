@@ -24,10 +24,10 @@ export const GROUP_SOURCE = '<_*>';
 export const OPERATOR_SOURCE = '[-+*/×·•∙÷:]';
 
 // Each group captures its separators too, so that the lengths of the groups add up to their offsets.
-const DEGREES = String.raw`([^\s°.,]{1,80}?)(\s?°\s?|\s)`;
+const DEGREES = String.raw`([^\s°.,]{1,80}?)(\s?°\.?\s?|\s)`;
 const MINUTES = String.raw`([^°.,\n]{1,80}?)([.,]\s?)`;
-const ANY_DECIMALS = String.raw`[^°.,'\n]{0,120}[^°.,'\s/](?<! [au]nd)`;
-const BETWEEN_HALVES = String.raw`'?\s?(?:[,;/]|[au]nd)?\s?(?<=[\s',;/>]|\d(?=[EWO]\s?\d))`;
+const ANY_DECIMALS = String.raw`[^°.,'\n]{0,120}[^°.,'\s/;|&](?<! [au]nd)`;
+const BETWEEN_HALVES = String.raw`'?\s?(?:[,;/|&]|[au]nd)?\s?(?<=[\s',;/|&>]|\d(?=[EWO]\s?\d))`;
 
 /** lastDecimalsSource decides where the formula ends. */
 export function createFormulaPattern(lastDecimalsSource: string): RegExp {
