@@ -64,7 +64,7 @@ function createOverlayWriter(context: ServiceContext, overlayId: string): Overla
 
     async addShape(shape, styleIndex) {
       countShape(counts, shape);
-      for (const row of createShapeRows(shape)) {
+      for await (const row of createShapeRows(shape)) {
         const { type, minDetail, maxDetail, south, north, west, east, geometry } = row;
         const text = JSON.stringify([
           type,

@@ -6,6 +6,7 @@ import type { OverlayShape } from '../../database/schema/overlays';
 import type { BoundingBox } from '../../types/geo';
 import type { ShapeGeometry } from '../../types/overlay';
 import { toRadians } from '../../utils/geodesy';
+import { yieldToEventLoop } from '../import/eventLoop';
 import { getPositionBounds, type LonLat, splitLine } from './positionBounds';
 
 export type ShapeRow = BoundingBox & Pick<OverlayShape, 'type' | 'minDetail' | 'maxDetail' | 'geometry'>;
@@ -40,21 +41,32 @@ function countPositions(geometry: LineString | Polygon): number {
   return getRings(geometry).reduce((count, ring) => count + ring.length, 0);
 }
 
-function simplifyPositions(positions: Position[], tolerance: number): Position[] {
-  const points = (positions as LonLat[]).map((position) => ({ x: position[0], y: position[1] }));
-  return simplify(points, tolerance).map(({ x, y }) => [x, y]);
+/** Works on parts, because one ring can take seconds and the event loop must run in between. */
+async function simplifyPositions(positions: Position[], tolerance: number): Promise<Position[]> {
+  const result = positions.slice(0, 1);
+  for (const part of splitLine(positions, LINE_PART_POSITION_COUNT)) {
+    const points = (part as LonLat[]).map((position) => ({ x: position[0], y: position[1] }));
+    for (const { x, y } of simplify(points, tolerance).slice(1)) result.push([x, y]);
+    await yieldToEventLoop();
+  }
+  return result;
 }
 
 /** Returns null for a polygon that is narrower than tolerance. */
-function simplifyGeometry(geometry: LineString | Polygon, tolerance: number): LineString | Polygon | null {
-  const [outline = [], ...holes] = getRings(geometry).map((ring) => simplifyPositions(ring, tolerance));
+async function simplifyGeometry(
+  geometry: LineString | Polygon,
+  tolerance: number,
+): Promise<LineString | Polygon | null> {
+  const rings: Position[][] = [];
+  for (const ring of getRings(geometry)) rings.push(await simplifyPositions(ring, tolerance));
+  const [outline = [], ...holes] = rings;
   if (geometry.type === 'LineString') return { type: 'LineString', coordinates: outline };
   if (outline.length < MIN_RING_POSITION_COUNT) return null;
   const visibleHoles = holes.filter((hole) => hole.length >= MIN_RING_POSITION_COUNT);
   return { type: 'Polygon', coordinates: [outline, ...visibleHoles] };
 }
 
-function createDetailRows(geometry: LineString | Polygon): ShapeRow[] {
+async function createDetailRows(geometry: LineString | Polygon): Promise<ShapeRow[]> {
   const bounds = getPositionBounds(getRings(geometry)[0] ?? []);
   const mercatorScale = Math.cos(toRadians((bounds.south + bounds.north) / 2));
   const rows: ShapeRow[] = [];
@@ -65,7 +77,7 @@ function createDetailRows(geometry: LineString | Polygon): ShapeRow[] {
     if (positionCount <= SIMPLE_SHAPE_POSITION_COUNT) break;
     // The error is one pixel at the zoom where the next level takes over, and less below it.
     const tolerance = getPixelDegrees(DETAIL_MIN_ZOOMS[detail + 1] ?? 0) * mercatorScale;
-    const simplified = simplifyGeometry(row.geometry, tolerance);
+    const simplified = await simplifyGeometry(row.geometry, tolerance);
     if (!simplified) break;
     if (countPositions(simplified) > positionCount * 0.75) continue;
     rows.push({ ...row, minDetail: detail + 1 });
@@ -75,18 +87,18 @@ function createDetailRows(geometry: LineString | Polygon): ShapeRow[] {
 }
 
 /** Yields the rows that store geometry. At every level of detail they draw the whole shape once. */
-export function* createShapeRows(geometry: ShapeGeometry): Generator<ShapeRow> {
+export async function* createShapeRows(geometry: ShapeGeometry): AsyncGenerator<ShapeRow> {
   if (geometry.type === 'Point') {
     const bounds = getPositionBounds([geometry.coordinates]);
     yield { ...bounds, type: 'Point', geometry, minDetail: 0, maxDetail: FULL_DETAIL };
   } else if (geometry.type === 'LineString') {
     for (const part of splitLine(geometry.coordinates, LINE_PART_POSITION_COUNT)) {
       const coordinates = crossesAntimeridian(part) ? shiftWesternPositions(part) : part;
-      yield* createDetailRows({ type: 'LineString', coordinates });
+      yield* await createDetailRows({ type: 'LineString', coordinates });
     }
   } else {
     const rings = geometry.coordinates;
     const coordinates = rings.some(crossesAntimeridian) ? rings.map(shiftWesternPositions) : rings;
-    yield* createDetailRows({ type: 'Polygon', coordinates });
+    yield* await createDetailRows({ type: 'Polygon', coordinates });
   }
 }

@@ -1,9 +1,9 @@
-import type { SqlDriver } from '../../../types/sql';
 import { yieldToEventLoop } from '../../import/eventLoop';
 import type { ServiceContext } from '../../ServiceContext';
 import type { PositionMatcher } from './polygonMatcher';
 
-const BATCH_ROW_COUNT = 1000;
+const BATCH_ROW_COUNT = 2000;
+const ROWS_PER_YIELD = 25;
 
 /**
  * Triggers record every new or moved waypoint, so no writer has to know about area filters.
@@ -34,35 +34,42 @@ export interface MatchTable {
   logSequence: number;
 }
 
-async function writeMatches(driver: SqlDriver, table: MatchTable, rows: PositionRow[]): Promise<void> {
-  const matchingRowids = rows
-    .filter((row) => row[2] !== null && row[3] !== null && table.matcher(row[2], row[3]))
-    .map((row) => row[1]);
-  await driver.execute(`DELETE FROM ${table.name} WHERE waypoint_rowid IN (SELECT value FROM json_each(?))`, [
-    JSON.stringify(rows.map((row) => row[1])),
-  ]);
-  await driver.execute(`INSERT OR IGNORE INTO ${table.name} SELECT value FROM json_each(?)`, [
-    JSON.stringify(matchingRowids),
-  ]);
+async function findMatchingRowids(matcher: PositionMatcher, rows: PositionRow[]): Promise<number[]> {
+  const rowids: number[] = [];
+  for (let start = 0; start < rows.length; start += ROWS_PER_YIELD) {
+    await yieldToEventLoop();
+    for (const row of rows.slice(start, start + ROWS_PER_YIELD)) {
+      if (row[2] !== null && row[3] !== null && matcher(row[2], row[3])) rowids.push(row[1]);
+    }
+  }
+  return rowids;
 }
 
-/** Tests the rows of query that follow startCursor, and returns the cursor of the last one. */
+/**
+ * Tests the rows of query that follow startCursor, and returns the cursor of the last one.
+ * A waypoint that moves in the meantime has a later entry in position_log.
+ */
 async function testPositions(
-  context: ServiceContext,
+  { runExclusive }: ServiceContext,
   table: MatchTable,
   query: string,
   startCursor: number,
 ): Promise<number> {
+  const deleteRows = `DELETE FROM ${table.name} WHERE waypoint_rowid IN (SELECT value FROM json_each(?))`;
+  const insertRows = `INSERT OR IGNORE INTO ${table.name} SELECT value FROM json_each(?)`;
   let cursor = startCursor;
   for (;;) {
-    const rows = await context.runExclusive(async (driver) => {
-      const batch = (await driver.execute(query, [cursor, BATCH_ROW_COUNT])) as PositionRow[];
-      if (batch.length > 0) await writeMatches(driver, table, batch);
-      return batch;
+    const rows = (await runExclusive((driver) =>
+      driver.execute(query, [cursor, BATCH_ROW_COUNT]),
+    )) as PositionRow[];
+    const lastRow = rows.at(-1);
+    if (!lastRow) return cursor;
+    const matchingRowids = await findMatchingRowids(table.matcher, rows);
+    await runExclusive(async (driver) => {
+      await driver.execute(deleteRows, [JSON.stringify(rows.map((row) => row[1]))]);
+      await driver.execute(insertRows, [JSON.stringify(matchingRowids)]);
     });
-    cursor = rows.at(-1)?.[0] ?? cursor;
-    if (rows.length < BATCH_ROW_COUNT) return cursor;
-    await yieldToEventLoop();
+    cursor = lastRow[0];
   }
 }
 

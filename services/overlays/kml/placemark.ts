@@ -9,6 +9,8 @@ import { findChild, parseElement, type XmlElement } from '../../import/xml/parse
 import { createLines, InvalidShapeError, parsePosition } from '../positions';
 
 const LONG_ELEMENT_PATTERN = createCutPattern(['description', 'Snippet', 'ExtendedData', 'Track']);
+/** Whitespace separates tuples, except around a comma, where files written by hand often have it. */
+const TUPLE_PATTERN = /([^\s,]+(?:\s*,\s*[^\s,]+){0,3})/g;
 const TRACK_POSITION_PATTERN = /<(?:[\w.-]+:)?coord\s*>([^<]*)/g;
 const COORDINATES_PATTERN = /(<(?:[\w.-]+:)?coordinates(?:\s[^<>/]*)?>)([^<]+)/g;
 const POSITIONS_PER_YIELD = 500;
@@ -22,10 +24,12 @@ export interface Placemark {
 /** The content of each <coordinates> element, whose text in the parsed tree is its index here. */
 type CoordinateTexts = string[];
 
-async function parseTuples(tuples: string[], separator: string | RegExp): Promise<Position[]> {
+/** The first group of each match is one tuple. */
+async function parseTuples(matches: Iterable<RegExpMatchArray>, separator: RegExp): Promise<Position[]> {
   const positions: Position[] = [];
-  for (const tuple of tuples) {
-    if (tuple === '') continue;
+  for (const match of matches) {
+    const tuple = match[1]?.trim();
+    if (!tuple) continue;
     const values = tuple.split(separator);
     const position = values.length <= 3 ? parsePosition(values[0], values[1]) : null;
     if (!position) {
@@ -40,14 +44,7 @@ async function parseTuples(tuples: string[], separator: string | RegExp): Promis
 function readPositions(element: XmlElement, texts: CoordinateTexts): Promise<Position[]> {
   const index = findChild(element, 'coordinates')?.text;
   const text = decodeText((index && texts[Number(index)]) ?? '');
-  // Files written by hand often have a space after the comma.
-  return parseTuples(
-    text
-      .replace(/\s+/g, ' ')
-      .replace(/ ?, | ,/g, ',')
-      .split(' '),
-    ',',
-  );
+  return parseTuples(text.matchAll(TUPLE_PATTERN), /\s*,\s*/);
 }
 
 function closeRing(positions: Position[]): Position[] {
@@ -115,11 +112,8 @@ export async function parsePlacemark(xml: string): Promise<Placemark> {
 
   const geometries = await readGeometries(element, texts);
   for (const track of elements.filter(({ localName }) => localName === 'Track')) {
-    const tuples = Array.from(
-      track.content.matchAll(TRACK_POSITION_PATTERN),
-      (match) => match[1]?.trim() ?? '',
-    );
-    geometries.push(...createLines(await parseTuples(tuples, /[\s,]+/)));
+    const matches = track.content.matchAll(TRACK_POSITION_PATTERN);
+    geometries.push(...createLines(await parseTuples(matches, /[\s,]+/)));
   }
   return { element, geometries };
 }
