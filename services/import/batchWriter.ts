@@ -9,8 +9,8 @@ import type { FailedRecord, GpxPart } from './gpx/readGpx';
 import { mergeWaypoints } from './mergeWaypoints';
 
 /** A batch ends at either size. Screens' queries wait for its transaction, so it must stay short. */
-const BATCH_RECORD_COUNT = 200;
-const BATCH_BYTES = 1024 * 1024;
+const BATCH_RECORD_COUNT = 250;
+const BATCH_BYTES = 2.5 * 1024 * 1024;
 const PROGRESS_INTERVAL_MS = 250;
 /** Each publication makes the map and the lists query again. */
 const PUBLISH_INTERVAL_MS = 1000;

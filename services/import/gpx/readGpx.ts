@@ -8,7 +8,7 @@ import { decodeText, flattenSections } from '../xml/markup';
 import { InvalidRecordError, parseInstant } from './values';
 import { createWaypointParser } from './waypointParser';
 
-const NAME_PATTERN = /<(?:[\w.-]+:)?name\s*>([^<]{1,200})</;
+const NAME_PATTERN = /<(?:[\w.-]+:)?name\s*>([^<]{0,200})</;
 /** The first <time> of the header is the file's, unless a track or route comes before it. */
 const HEADER_TIME_PATTERN = /<(?:[\w.-]+:)?(?:time\s*>([^<]*)<|trk[\s>]|rte[\s>])/;
 
