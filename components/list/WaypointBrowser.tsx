@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -51,7 +52,7 @@ export function WaypointBrowser({ list }: WaypointBrowserProps): ReactElement {
   const totalCount = useWaypointCount(restrictToList(EMPTY_FILTER, list?.id), hasLoaded);
   const hasMatches = Boolean(pages.data?.length);
   const selection = useSelection(queryFilter, matchCount ?? 0);
-  useBackButton(selection.isActive, selection.end);
+  useBackButton(useIsFocused() && selection.isActive, selection.end);
 
   const resultItems = useResultMenuItems(queryFilter, title);
   const listItems = useListMenuItems(list, Boolean(totalCount), navigation.goBack);
