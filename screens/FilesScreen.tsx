@@ -16,7 +16,8 @@ export function FilesScreen(): ReactElement {
   const query = useFiles();
   const importFiles = useFileImport();
   const importAction = { title: t('files.import'), icon: 'file-open', onPress: () => importFiles() } as const;
-  const cacheFiles = query.data?.filter((file) => file.kind === 'gpx') ?? [];
+  const cacheFiles =
+    query.data?.filter((file) => file.overlay?.fileHasWaypoints ?? file.kind === 'gpx') ?? [];
   const overlayFiles = query.data?.filter((file) => file.kind === 'kml' || file.overlay) ?? [];
 
   return (

@@ -79,7 +79,7 @@ export function AreaFilterSection({ value, onChange }: AreaFilterSectionProps): 
       )}
       {value?.mode === 'near' && selectedArea && (
         <>
-          <Text variant="subhead" colour="textMuted">
+          <Text variant="subhead" colour="textMuted" style={styles.distanceLabel}>
             {t('overlays.filter.within')}
           </Text>
           <ChipGroup>
@@ -102,4 +102,5 @@ export function AreaFilterSection({ value, onChange }: AreaFilterSectionProps): 
 
 const styles = StyleSheet.create({
   section: { gap: spacing.xs },
+  distanceLabel: { marginTop: spacing.sm },
 });

@@ -11,6 +11,8 @@ export const overlays = sqliteTable('overlays', {
   fileId: text()
     .unique()
     .references(() => importFiles.id, { onDelete: 'cascade' }),
+  /** True for the tracks of a GPX file that also has waypoints. */
+  fileHasWaypoints: integer({ mode: 'boolean' }).notNull().default(false),
   pointCount: integer().notNull().default(0),
   lineCount: integer().notNull().default(0),
   polygonCount: integer().notNull().default(0),

@@ -103,3 +103,12 @@ test('a truncated track keeps its complete points', async () => {
     ],
   ]);
 });
+
+test.each([
+  ['only a track', '', false],
+  ['a track and a waypoint', WAYPOINT, true],
+])('a file with %s records whether it has waypoints', async (_name, waypoint, fileHasWaypoints) => {
+  await importGpx(`${waypoint}<trk>${SEGMENT}</trk>`);
+
+  expect(await services.files.list()).toMatchObject([{ overlay: { fileHasWaypoints } }]);
+});

@@ -1,4 +1,4 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Position } from 'geojson';
 
 import type { ImportFile } from '../../database/schema/files';
@@ -74,12 +74,10 @@ async function writeTracks(
   });
   if (writer.isEmpty()) return false;
 
-  const bounds = await writer.commit(file.id, [toShapeStyle({}, 'LineString')]);
-  await context.database
-    .update(jobs)
-    .set({ bounds })
-    .where(and(eq(jobs.id, job.id), isNull(jobs.bounds)));
-  await job.reportProgress({ summary: formatShapeCounts(writer.counts) });
+  const jobRow = await context.database.select().from(jobs).where(eq(jobs.id, job.id)).get();
+  const fileHasWaypoints = !!jobRow && jobRow.added + jobRow.updated + jobRow.childCount > 0;
+  const bounds = await writer.commit(file.id, [toShapeStyle({}, 'LineString')], { fileHasWaypoints });
+  await job.reportProgress({ summary: formatShapeCounts(writer.counts), bounds: jobRow?.bounds ?? bounds });
   return true;
 }
 

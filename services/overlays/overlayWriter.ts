@@ -27,7 +27,11 @@ export interface OverlayWriter {
   /** styleIndex refers to the styles that commit receives. */
   addShape(geometry: ShapeGeometry, styleIndex: number): Promise<void>;
   /** Replaces the file's previous overlay in one transaction, and returns the bounds of the new one. */
-  commit(fileId: string, styles: ShapeStyle[]): Promise<BoundingBox | null>;
+  commit(
+    fileId: string,
+    styles: ShapeStyle[],
+    options?: { fileHasWaypoints: boolean },
+  ): Promise<BoundingBox | null>;
 }
 
 function countShape(counts: ShapeCounts, geometry: ShapeGeometry): void {
@@ -85,7 +89,7 @@ function createOverlayWriter(context: ServiceContext, overlayId: string): Overla
       }
     },
 
-    async commit(fileId, styles) {
+    async commit(fileId, styles, options) {
       await writePendingRows();
       const wrappedBounds = bounds && wrapBounds(bounds);
       await context.runTransaction(async (transaction, driver) => {
@@ -96,7 +100,7 @@ function createOverlayWriter(context: ServiceContext, overlayId: string): Overla
         await transaction.delete(overlays).where(eq(overlays.fileId, fileId));
         await transaction
           .update(overlays)
-          .set({ fileId, ...counts, bounds: wrappedBounds })
+          .set({ fileId, ...counts, ...options, bounds: wrappedBounds })
           .where(eq(overlays.id, overlayId));
       });
       publishShapeChange(context.changes);
