@@ -52,6 +52,6 @@ export function SymbolSections({ filter, onChange }: FilterEditorProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  // The negative margin gives the captions room on a narrow screen.
+  // The negative margin aligns the first symbol with the section's title.
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.md },
 });

@@ -1,10 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { createThemedStyles, radius, spacing, useTheme } from '../../style/theme';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+
+/** Fits the longest word of a caption at the default font size. */
+const MIN_CELL_WIDTH = 72;
 
 interface SymbolToggleProps {
   caption: string;
@@ -15,7 +18,7 @@ interface SymbolToggleProps {
   children: ReactNode;
 }
 
-/** A cell of a grid of five columns. */
+/** A cell of a wrapping grid that spans the window. */
 export function SymbolToggle({
   caption,
   label,
@@ -25,13 +28,15 @@ export function SymbolToggle({
 }: SymbolToggleProps): ReactElement {
   const styles = useStyles();
   const { colours } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
+  const columnCount = Math.max(1, Math.floor(width / (MIN_CELL_WIDTH * fontScale)));
   return (
     <Touchable
       role="checkbox"
       aria-checked={isSelected}
       aria-label={label}
       onPress={onPress}
-      style={styles.cell}
+      style={[styles.cell, { width: `${Math.floor(100 / columnCount)}%` }]}
     >
       <View style={[styles.ring, isSelected && styles.selectedRing]}>
         {children}
@@ -49,7 +54,7 @@ export function SymbolToggle({
 }
 
 const useStyles = createThemedStyles(({ colours }) => ({
-  cell: { width: '20%', paddingBottom: spacing.xs, alignItems: 'center' },
+  cell: { paddingBottom: spacing.xs, alignItems: 'center' },
   ring: { padding: 2, borderRadius: radius.round, borderWidth: 2, borderColor: colours.surface },
   selectedRing: { borderColor: colours.action },
   tick: {

@@ -30,7 +30,7 @@ export function RecentLogs({ recentLogs }: RecentLogsProps): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colours }) => ({
-  marks: { flexDirection: 'row', gap: 3, marginRight: 2 },
+  marks: { minHeight: 20, flexDirection: 'row', alignItems: 'center', gap: 3, marginRight: 2 },
   mark: { width: MARK_SIZE, height: MARK_SIZE, borderRadius: radius.round },
   found: { backgroundColor: colours.success },
   didNotFind: {

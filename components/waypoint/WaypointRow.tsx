@@ -114,7 +114,6 @@ const useStyles = createThemedStyles(({ colours }) => ({
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   name: { flexShrink: 1 },
   statusLine: {
-    minHeight: 20,
     marginTop: 2,
     flexDirection: 'row',
     flexWrap: 'wrap',

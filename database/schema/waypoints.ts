@@ -81,6 +81,10 @@ export const waypoints = sqliteTable(
     index('waypoints_ignored')
       .on(table.id)
       .where(sql`ignored = 1`),
+    // Counts the user's finds for the log templates.
+    index('waypoints_found_caches')
+      .on(table.kind)
+      .where(sql`found = 1 and kind = 'cache'`),
     index('waypoints_position').on(table.displayLat, table.displayLon),
     index('waypoints_name').on(table.sortName, table.id),
     // Covers every column that buildFilterCondition reads, so that clusters and counts never read the table.
