@@ -2,6 +2,8 @@
 export const MAX_GPX_BYTES = 2 * 1024 ** 3;
 /** One <wpt> element, in UTF-16 code units. */
 export const MAX_RECORD_LENGTH = 16 * 1024 ** 2;
+/** What fast-xml-parser receives of a record. It needs about 60 bytes of memory a character. */
+export const MAX_STRUCTURE_LENGTH = 1024 ** 2;
 export const MAX_NESTING_DEPTH = 100;
 export const MAX_ZIP_ENTRY_COUNT = 1000;
 /** A job counts every failed record, and lists this many. */

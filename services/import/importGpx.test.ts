@@ -62,6 +62,7 @@ test.each([
   ['CDATA', CLEAN.replace(/>([^<&\n]+)</g, '><![CDATA[$1]]><')],
   ['self-closing elements', CLEAN.replaceAll('<sym>', '<cmt/><ele /><sym>')],
   ['spaces in end tags', CLEAN.replace(/<\/([\w:]+)>/g, '</$1 >')],
+  ['an embedded picture', CLEAN.replace('<sym>', `<x:image>${'A'.repeat(2 ** 21)}</x:image><sym>`)],
   ['a DTD', CLEAN.replace('<gpx', '<!DOCTYPE gpx [<!ENTITY a "<b>c</b>">]>\n<gpx')],
   [
     'a ZIP with an upper-case entry and macOS entries',
@@ -98,6 +99,7 @@ describe('a malformed waypoint', () => {
     ['an unclosed description', record.replace('</groundspeak:long_description>', ''), 'GC2', 'broken'],
     ['unclosed CDATA', record.replace('>Text<', '><![CDATA[Text<'), 'GC2', 'broken'],
     ['an unclosed comment', record.replace('>Text<', '><!-- Text<'), 'GC2', 'broken'],
+    ['megabytes of tags', record.replace('<sym>', `${'<a/>'.repeat(300_000)}<sym>`), 'GC2', '1 MB'],
     ['no code', formatRecord(''), 'Waypoint 2', 'no code'],
   ])('with %s is listed as failed and costs no other', async (_, malformed, label, reason) => {
     const job = await importRecords(services, [formatRecord('GC1'), malformed, lastRecord]);
@@ -210,6 +212,7 @@ describe('limits', () => {
 
   test.each([
     ['100 levels', 'between records', () => afterOneRecord(nested)],
+    ['100 levels', 'of waypoints', () => afterOneRecord('<wpt>'.repeat(200) + '</wpt>'.repeat(200))],
     ['100 levels', 'in a record', () => afterOneRecord(`<wpt lat="1" lon="1">${nested}</wpt>`)],
     [
       '100 levels',

@@ -3,7 +3,7 @@ import type { ImportFile } from '../../database/schema/files';
 import { t } from '../../locales/i18n';
 import { UserFacingError } from '../errors';
 import type { RunningJob } from '../jobs/jobRunner';
-import { importTracks } from '../overlays/importTracks';
+import { importPartialTracks, importTracks } from '../overlays/importTracks';
 import type { ServiceContext } from '../ServiceContext';
 import { type BatchWriter, createBatchWriter } from './batchWriter';
 import { createChangeReport } from './changeReport';
@@ -73,13 +73,15 @@ export function importGpx(
     const { hasTracks, errors, warnings } = await readDocuments(documents, writer, job.signal).finally(
       writer.finish,
     );
+    if (errors[0] && hasTracks) await importPartialTracks(context, file, job);
     if (errors[0]) throw new UserFacingError(errors[0]);
     if (job.signal.aborted) return false;
 
     const { added, updated, childCount, failed } = writer.counts;
     const hasWaypoints = added + updated + childCount > 0;
     if (hasWaypoints) await context.runTransaction(report.addMissingCaches);
-    const hasOverlay = await importTracks(context, file, job, hasTracks);
+    // An empty file does not replace the stored one, so it must not drop that file's tracks.
+    const hasOverlay = (hasWaypoints || hasTracks) && (await importTracks(context, file, job, hasTracks));
     if (!hasWaypoints && !hasOverlay && failed === 0) warnings.unshift(t('import.warnings.noWaypoints'));
     if (warnings[0]) await job.reportProgress({ error: warnings[0] });
     return hasWaypoints || hasOverlay;

@@ -62,6 +62,14 @@ describe('matching', () => {
     expect(await listWaypoints(services)).toMatchObject([{ name: 'Mill Race' }]);
   });
 
+  test('a plain waypoint matches a position that was rounded to six decimals', async () => {
+    await importRecords(services, ['<wpt lat="51.9999996" lon="-3.9999996"><name>001</name></wpt>']);
+    const job = await importRecords(services, [
+      '<wpt lat="52.000000" lon="-4.000000"><name>001</name></wpt>',
+    ]);
+    expect(job).toMatchObject({ added: 0, updated: 1 });
+  });
+
   test('a plain waypoint matches by code and position', async () => {
     const formatPoint = (lat) => `<wpt lat="${lat}" lon="4"><name>001</name></wpt>`;
     await importRecords(services, [formatPoint(52)]);

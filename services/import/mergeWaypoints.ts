@@ -15,13 +15,8 @@ import {
   getParentCodes,
   getParentReferences,
 } from './merge/matching';
-import {
-  applyOriginalCoordinates,
-  createDraft,
-  mergeRecord,
-  type MergeTimes,
-  toCoordinates,
-} from './merge/mergeRecord';
+import { applyOriginalCoordinates, createDraft, mergeRecord, type MergeTimes } from './merge/mergeRecord';
+import { toCoordinates } from './merge/positions';
 import { type Draft, loadChildDrafts, loadLogs, loadTopLevelDrafts, saveDrafts } from './merge/storedRecords';
 
 export interface MergeResult {
@@ -65,14 +60,15 @@ async function mergeRecords(
 ): Promise<MergeResult> {
   const topLevelRecords = records.filter(({ kind }) => kind !== 'child');
   const childRecords = records.filter(({ kind }) => kind === 'child');
-  const codes = new Set(topLevelRecords.map(({ code }) => code));
+  const cacheCodes = new Set(topLevelRecords.filter(({ kind }) => kind === 'cache').map(({ code }) => code));
+  const plainRecords = topLevelRecords.filter(({ kind }) => kind === 'plain');
   const parentCodes = new Set(childRecords.flatMap(getParentCodes));
 
-  const storedTopLevel = await loadTopLevelDrafts(transaction, [...codes, ...parentCodes]);
+  const storedTopLevel = await loadTopLevelDrafts(transaction, [...cacheCodes, ...parentCodes], plainRecords);
   await yieldToEventLoop();
   await loadLogs(
     transaction,
-    storedTopLevel.filter(({ row }) => codes.has(row.code)),
+    storedTopLevel.filter(({ row }) => cacheCodes.has(row.code)),
   );
   const storedChildren = await loadChildDrafts(transaction, {
     parentIds: storedTopLevel.filter(({ row }) => parentCodes.has(row.code)).map(({ row }) => row.id),

@@ -52,7 +52,7 @@ export async function copyIntoStorage({ platform }: ServiceContext, file: Extern
 
 async function hasStoredRecords({ database }: ServiceContext, jobId: string): Promise<boolean> {
   const job = await database.select().from(jobs).where(eq(jobs.id, jobId)).get();
-  return job !== undefined && job.added + job.updated + job.childCount > 0;
+  return job !== undefined && (job.added + job.updated + job.childCount > 0 || job.bounds !== null);
 }
 
 /** The row is written first, so that an import that is cancelled or killed can be started again from Files. */

@@ -1,6 +1,9 @@
+import { MAX_STRUCTURE_LENGTH } from '../../../config/importLimits';
+import { t } from '../../../locales/i18n';
 import { createCutPattern, type CutElement, cutElements, getCutText } from '../xml/cutElements';
 import { findChild, getChildText, parseElement, type XmlElement } from '../xml/parseElement';
 import { LISTING_CONTENT_NAMES } from './listingContent';
+import { InvalidRecordError } from './values';
 
 const CACHE_EXTENSION_NAMES = ['cache', 'terracache', 'geocache'];
 /** Elements of text whose local name occurs once in a record. */
@@ -36,9 +39,18 @@ export interface GpxRecord {
   typeText: string;
 }
 
+/** No field that is read from xml is long. Long text there is an unknown extension's, such as an embedded picture. */
+function limitStructure(xml: string): string {
+  if (xml.length <= MAX_STRUCTURE_LENGTH) return xml;
+  const shortenedXml = xml.replace(/(>[^<]{4096})[^<]+/g, '$1');
+  if (shortenedXml.length > MAX_STRUCTURE_LENGTH)
+    throw new InvalidRecordError(t('import.failures.tooManyFields'));
+  return shortenedXml;
+}
+
 export function readRecord(xml: string): GpxRecord {
   const { elements, remainder } = cutElements(xml, CUT_PATTERN);
-  const wpt = parseElement(remainder);
+  const wpt = parseElement(limitStructure(remainder));
   // Extensions are children of wpt in GPX 1.0, and of wpt/extensions in GPX 1.1.
   const extensions = { ...wpt, children: wpt.children.concat(findChild(wpt, 'extensions')?.children ?? []) };
   const caches = extensions.children.filter(({ name }) => CACHE_EXTENSION_NAMES.includes(name));

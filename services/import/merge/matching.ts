@@ -1,5 +1,5 @@
 import type { ImportedWaypoint } from '../../../types/importedWaypoint';
-import { isSamePosition, toCoordinates } from './mergeRecord';
+import { isSamePosition, toCoordinates } from './positions';
 import type { Draft } from './storedRecords';
 
 const CODE_PATTERN = /^[0-9A-Z-]+$/;

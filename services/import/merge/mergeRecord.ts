@@ -1,13 +1,10 @@
 import type { WaypointDetails } from '../../../database/schema/listings';
-import type { Coordinates } from '../../../types/geo';
 import type { ImportedWaypoint } from '../../../types/importedWaypoint';
 import type { CacheAttribute } from '../../../types/waypoint';
 import { getSourceId } from '../sourceFromCode';
 import { formatRecentLogs, mergeLogs } from './mergeLogs';
+import { isSamePosition, toCoordinates } from './positions';
 import type { Draft, WaypointRow } from './storedRecords';
-
-/** About 0.1 m. Producers round a position to different numbers of decimals. */
-const POSITION_TOLERANCE_DEGREES = 1.1e-6;
 
 export interface MergeTimes {
   /** When the origin produced the imported records. */
@@ -16,18 +13,6 @@ export interface MergeTimes {
 }
 
 type PositionColumns = Pick<WaypointRow, 'lat' | 'lon' | 'correctedLat' | 'correctedLon'>;
-
-export function toCoordinates(lat: number | null, lon: number | null): Coordinates | null {
-  return lat === null || lon === null ? null : { lat, lon };
-}
-
-export function isSamePosition(left: Coordinates | null, right: Coordinates | null): boolean {
-  if (!left || !right) return left === right;
-  return (
-    Math.abs(left.lat - right.lat) < POSITION_TOLERANCE_DEGREES &&
-    Math.abs(left.lon - right.lon) < POSITION_TOLERANCE_DEGREES
-  );
-}
 
 /** Whether an import of listedAt may overwrite row. Otherwise it only fills empty fields. */
 function isImportCurrent(row: WaypointRow, listedAt: Date): boolean {

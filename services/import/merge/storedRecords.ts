@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, ne, type SQL, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNull, ne, or, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
 import type { Database } from '../../../database/connection';
 import {
@@ -9,10 +9,14 @@ import {
 } from '../../../database/schema/listings';
 import { type Waypoint, waypoints } from '../../../database/schema/waypoints';
 import type { Coordinates } from '../../../types/geo';
+import type { ImportedWaypoint } from '../../../types/importedWaypoint';
 import type { SqlDriver } from '../../../types/sql';
 import { isInIdSet } from '../../waypoints/conditions';
 import { computeDerivedColumns, type DerivedColumns } from '../../waypoints/derivedColumns';
+import { POSITION_TOLERANCE_DEGREES } from './positions';
 import { upsertRows } from './upsertRows';
+
+const CELLS_PER_DEGREE = 10_000;
 
 export type WaypointRow = Omit<Waypoint, keyof DerivedColumns>;
 /** id is null until the log is stored. */
@@ -44,16 +48,49 @@ async function loadDrafts(database: Database, condition: SQL | undefined): Promi
   });
 }
 
-/** Loads the caches and plain waypoints that have one of codes, without their logs. */
-export function loadTopLevelDrafts(database: Database, codes: string[]): Promise<Draft[]> {
-  // The unary plus keeps the query planner on the index of the selective column.
-  return loadDrafts(database, and(isInIdSet(waypoints.code, codes), ne(sql`+${waypoints.kind}`, 'child')));
+/** Matches a superset of the values of column that are within POSITION_TOLERANCE_DEGREES of one of degrees. */
+function isNearAny(column: SQLWrapper, degrees: number[]): SQL {
+  const cells = degrees
+    .flatMap((value) => [value - POSITION_TOLERANCE_DEGREES, value + POSITION_TOLERANCE_DEGREES])
+    .map((value) => Math.trunc(value * CELLS_PER_DEGREE));
+  return sql`CAST(${column} * ${CELLS_PER_DEGREE} AS INTEGER) IN (SELECT value FROM json_each(${JSON.stringify(cells)}))`;
+}
+
+/**
+ * Loads, without their logs, the caches and plain waypoints that have one of codes or may match one of
+ * plainRecords. A file of points of interest can have thousands of plain waypoints with one code.
+ */
+export function loadTopLevelDrafts(
+  database: Database,
+  codes: string[],
+  plainRecords: ImportedWaypoint[],
+): Promise<Draft[]> {
+  const positions = plainRecords.flatMap(({ coordinates }) => coordinates ?? []);
+  const isNearRecord = and(
+    isNearAny(
+      waypoints.lat,
+      positions.map(({ lat }) => lat),
+    ),
+    isNearAny(
+      waypoints.lon,
+      positions.map(({ lon }) => lon),
+    ),
+  );
+  return loadDrafts(
+    database,
+    and(
+      isInIdSet(waypoints.code, [...codes, ...plainRecords.map(({ code }) => code)]),
+      ne(waypoints.kind, 'child'),
+      or(isInIdSet(waypoints.code, codes), isNull(waypoints.lat), isNearRecord),
+    ),
+  );
 }
 
 export function loadChildDrafts(
   database: Database,
   keys: { parentIds: string[]; parentCodes: string[]; orphanParentCodes: string[] },
 ): Promise<Draft[]> {
+  // The unary plus keeps the query planner on the index of parentCode.
   const selectIds = (condition: SQL): SQL => sql`SELECT ${waypoints.id} FROM ${waypoints} WHERE ${condition}`;
   return loadDrafts(
     database,

@@ -45,6 +45,7 @@ export class ElementSplitter {
   private buffer = '';
   private position = 0;
   private nextScanLength = 0;
+  private unclosedElementCount = 0;
   private isInHeader = true;
   private hasMarkup = false;
   private rootEndTag: string | null = null;
@@ -163,6 +164,10 @@ export class ElementSplitter {
       if (end === 0) return null;
     }
     if (end - position > MAX_RECORD_LENGTH) throw new UserFacingError(t('import.errors.recordTooLarge'));
+    // Each element with no end tag contains the next one.
+    this.unclosedElementCount = hasEndTag ? 0 : this.unclosedElementCount + 1;
+    if (this.unclosedElementCount > MAX_NESTING_DEPTH)
+      throw new UserFacingError(t('import.errors.nestedTooDeeply'));
 
     this.isInHeader = false;
     this.position = end;

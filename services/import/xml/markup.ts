@@ -4,7 +4,7 @@ import { escapeUTF8 } from 'entities/escape';
 const CDATA = { opener: '<![CDATA[', closer: ']]>' };
 const COMMENT = { opener: '<!--', closer: '-->' };
 const NAME_TERMINATORS = ' \t\r\n/>';
-const ATTRIBUTE_PATTERN = /([^\s=]+)\s*=\s*(?:"([^"]*)"|'([^']*)')/g;
+const ATTRIBUTE_PATTERN = /(?:^|\s)([^\s=]+)\s*=\s*(?:"([^"]*)"|'([^']*)')/g;
 /** The control characters that XML 1.0 forbids, and the carriage return. */
 const CONTROL_CHARACTERS = /[\0-\x08\x0B-\x1F]/;
 const FORBIDDEN_CHARACTERS = /[\0-\x08\x0B\x0C\x0E-\x1F]/g;
