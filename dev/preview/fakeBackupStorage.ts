@@ -5,9 +5,9 @@ import {
   openDatabaseAsync,
 } from 'expo-sqlite';
 
-import { createExpoSqlDriver } from '../../platform/native/sqlDriver';
 import type { BackupStorage } from '../../platform/backupStorage';
 import type { FileStorage } from '../../platform/files';
+import { createExpoSqlDriver } from '../../platform/native/sqlDriver';
 
 const TRANSFER_DATABASE_NAME = 'transfer.db';
 

@@ -1,7 +1,9 @@
 import { Buffer } from 'buffer';
+
 import { format } from 'date-fns/format';
 import { and, desc, eq, inArray, isNull, sql } from 'drizzle-orm';
 
+import { getExportPath, writeFile } from './outputFiles';
 import { type Log, logs } from '../../database/schema/logs';
 import { type Waypoint, waypoints } from '../../database/schema/waypoints';
 import { t } from '../../locales/i18n';
@@ -10,7 +12,6 @@ import type { TypeImage } from '../../types/waypoint';
 import { UserFacingError } from '../errors';
 import type { ServiceContext } from '../ServiceContext';
 import { isInIdSet } from '../waypoints/conditions';
-import { getExportPath, writeFile } from './outputFiles';
 
 type FieldNote = Pick<Log, 'type' | 'date' | 'text'> & Pick<Waypoint, 'code' | 'typeImage'>;
 

@@ -5,13 +5,13 @@ import fc from 'fast-check';
 import { XMLValidator } from 'fast-xml-parser';
 
 import { EXPORT_BATCH_SIZE } from '../../config/export';
-import { createDemoPocketQuery } from '../../dev/demo/demoPocketQuery';
-import { readWaypointSummaries } from '../../dev/cli/waypointSummaries';
 import { listingLogs } from '../../database/schema/listings';
-import { EMPTY_FILTER } from '../../types/filter';
+import { readWaypointSummaries } from '../../dev/cli/waypointSummaries';
+import { createDemoPocketQuery } from '../../dev/demo/demoPocketQuery';
 import { importFixture, importText } from '../../tests/support/imports';
 import { createTestServices, restartServices, stopServices } from '../../tests/support/services';
 import { findWaypoint, insertWaypoint } from '../../tests/support/waypoints';
+import { EMPTY_FILTER } from '../../types/filter';
 
 const ALL_WAYPOINTS = { filter: EMPTY_FILTER };
 const CHILD_COLUMNS = { kind: 'child', type: 'userPoint', typeImage: 'final', size: null };

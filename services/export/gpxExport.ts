@@ -1,6 +1,9 @@
 import { inArray, isNotNull, min, or, sql } from 'drizzle-orm';
 import { strToU8 } from 'fflate';
 
+import { formatGpxHeader, formatGpxWaypoint, GPX_FOOTER } from './gpxFormat';
+import { writeFile } from './outputFiles';
+import { groupRows, readListingLogs, readWaypointRecords } from './waypointRecords';
 import { EXPORT_BATCH_SIZE } from '../../config/export';
 import type { Database } from '../../database/connection';
 import { waypoints } from '../../database/schema/waypoints';
@@ -9,9 +12,6 @@ import { yieldToEventLoop } from '../import/eventLoop';
 import type { ServiceContext } from '../ServiceContext';
 import { isInIdSet } from '../waypoints/conditions';
 import { buildSelectionCondition } from '../waypoints/selection';
-import { formatGpxHeader, formatGpxWaypoint, GPX_FOOTER } from './gpxFormat';
-import { writeFile } from './outputFiles';
-import { groupRows, readListingLogs, readWaypointRecords } from './waypointRecords';
 
 export interface GpxExportOptions {
   /** Receives 0..1. */

@@ -1,4 +1,5 @@
 import { Buffer } from 'buffer';
+
 import { strToU8 } from 'fflate';
 
 import type { HttpStatus } from './apiError';

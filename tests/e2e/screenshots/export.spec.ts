@@ -69,3 +69,20 @@ test('Backup and restore', async ({ page }) => {
   await press(page, 'Replace data');
   await expect(page.getByText('Backup restored.')).toBeVisible();
 });
+
+test('GPX export', async ({ page }) => {
+  await openApp(page);
+  await importText(page, 'demo.gpx', createDemoPocketQuery());
+  await openScreen(page, 'Waypoints');
+  await press(page, 'More options');
+  await expect(page.getByText('Export GPX')).toBeVisible();
+
+  await page.evaluate(() => window.findline.setDatabaseMode('stalled'));
+  await page.getByText('Export GPX').click();
+  await capture(page, 'export-progress');
+  const download = page.waitForEvent('download');
+  await page.evaluate(() => window.findline.setDatabaseMode('normal'));
+
+  expect((await download).suggestedFilename()).toMatch(/\.gpx$/);
+  await expect(page.getByText(/Exported \d+ waypoints/)).toBeVisible();
+});
