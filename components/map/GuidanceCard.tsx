@@ -31,7 +31,7 @@ export function GuidanceCard({ target, onOpenTarget, onRemoveTarget }: GuidanceC
   const [isHintShown, setIsHintShown] = useState(false);
   // A stage or a final is logged, and has its hint, under its cache.
   const cacheDetail = useWaypointDetail(target.parentId ?? target.id).data;
-  const cache = cacheDetail?.waypoint;
+  const cache = target.parentId ? cacheDetail?.waypoint : target;
   const hint = cacheDetail?.details.hint;
 
   return (

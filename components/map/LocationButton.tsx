@@ -6,7 +6,7 @@ import { NEIGHBOURHOOD_ZOOM } from '../../config/map';
 import { setFollowing, useMapStore } from '../../contexts/mapStore';
 import { showMessage } from '../../contexts/snackbarStore';
 import { useOpenLocationSettings } from '../../hooks/location/useLocationAccess';
-import { useLocationStatus } from '../../hooks/location/useLocationStatus';
+import { useIsLocationBlocked } from '../../hooks/location/useLocationStatus';
 import { usePositionGetter } from '../../hooks/location/usePosition';
 import type { CameraControls } from '../../hooks/map/useMapCamera';
 import { MapButton } from './MapButton';
@@ -17,10 +17,9 @@ interface LocationButtonProps {
 
 export function LocationButton({ camera }: LocationButtonProps): ReactElement {
   const { t } = useTranslation();
-  const status = useLocationStatus();
   const getPosition = usePositionGetter();
   const openSettings = useOpenLocationSettings();
-  const isBlocked = status === 'denied' || status === 'servicesOff';
+  const isBlocked = useIsLocationBlocked();
   const isFollowing = useMapStore((state) => state.isFollowing) && !isBlocked;
 
   function explainMissingPosition(): void {

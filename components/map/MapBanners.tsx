@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import type { LoadedMarkers } from '../../hooks/map/useMapMarkers';
 import type { StyleFallback } from '../../hooks/map/useStyleFallback';
@@ -19,7 +19,8 @@ export function MapBanners({ styleFallback, loadedMarkers }: MapBannersProps): R
   const { failedStyle } = styleFallback;
   const retryTitle = t('common.actions.retry');
   return (
-    <View style={styles.banners}>
+    // With large text, several banners scroll instead of pushing the card off the screen.
+    <ScrollView alwaysBounceVertical={false} style={styles.scroller} contentContainerStyle={styles.banners}>
       {loadedMarkers.hasFailed && (
         <Banner
           icon="error-outline"
@@ -38,10 +39,11 @@ export function MapBanners({ styleFallback, loadedMarkers }: MapBannersProps): R
           action={{ title: retryTitle, onPress: styleFallback.retry }}
         />
       )}
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  banners: { paddingHorizontal: spacing.lg, gap: spacing.sm, pointerEvents: 'box-none' },
+  scroller: { flexGrow: 0, marginHorizontal: spacing.lg },
+  banners: { gap: spacing.sm },
 });

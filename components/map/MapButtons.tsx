@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { CameraControls } from '../../hooks/map/useMapCamera';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { spacing } from '../../style/theme';
+import { sizes, spacing } from '../../style/theme';
 import { LocationButton } from './LocationButton';
 import { MapButton } from './MapButton';
 
@@ -33,6 +33,7 @@ export function MapButtons({ camera, onChooseProvider }: MapButtonsProps): React
 const styles = StyleSheet.create({
   column: {
     flex: 1,
+    minHeight: sizes.mapButton + spacing.lg,
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.lg,
     flexDirection: 'column-reverse',

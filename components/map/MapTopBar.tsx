@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { openGlobalMenu } from '../../contexts/globalMenuStore';
 import { useLoadCachesInView } from '../../hooks/map/useLoadCachesInView';
@@ -17,6 +17,8 @@ import type { MenuItems } from '../ui/MenuSheet';
 import { SearchField } from '../ui/SearchField';
 
 const BAR_HEIGHT = 48;
+/** The narrowest window in which the full placeholder fits. */
+const FULL_PLACEHOLDER_WIDTH = 388;
 
 interface MapTopBarProps {
   search: MapSearch;
@@ -27,6 +29,7 @@ interface MapTopBarProps {
 export function MapTopBar({ search, onChooseProvider }: MapTopBarProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
   const navigation = useAppNavigation();
   const { target, removeTarget } = useTarget();
   const { selectedStyle } = useMapStyles();
@@ -75,7 +78,12 @@ export function MapTopBar({ search, onChooseProvider }: MapTopBarProps): ReactEl
       />
       <SearchField
         value={search.text}
-        placeholder={t('map.search.placeholder')}
+        aria-label={t('map.search.placeholder')}
+        placeholder={t(
+          width / fontScale < FULL_PLACEHOLDER_WIDTH
+            ? 'map.search.shortPlaceholder'
+            : 'map.search.placeholder',
+        )}
         style={[styles.surface, styles.field]}
         onChangeText={search.changeText}
         onSubmitEditing={search.submit}

@@ -26,12 +26,13 @@ export function TargetSummary({ target, onPress }: TargetSummaryProps): ReactEle
   const hasArrived = guidance?.hasArrived ?? false;
   const { difficulty, terrain, size } = target;
 
-  const facts = [
-    hasArrived && t('map.target.arrived'),
-    !coordinates && t('map.target.noCoordinates'),
+  const rating =
     difficulty !== null && terrain !== null
       ? t('map.target.rating', { difficulty, terrain })
-      : t(`common.types.${target.typeImage}`),
+      : t(`common.types.${target.typeImage}`);
+  const facts = [
+    !coordinates && t('map.target.noCoordinates'),
+    hasArrived ? t('map.target.arrived') : rating,
     size && size !== 'unknown' && t(`common.sizes.${size}`),
     guidance && t('map.target.accuracy', { distance: formatDistance(guidance.accuracyM, units) }),
   ];

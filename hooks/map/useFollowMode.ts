@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { NEIGHBOURHOOD_ZOOM, WORLD_CAMERA } from '../../config/map';
 import { useMapStore } from '../../contexts/mapStore';
-import { useLocationStatus } from '../location/useLocationStatus';
+import { useIsLocationBlocked, useLocationStatus } from '../location/useLocationStatus';
 import { useServices } from '../useServices';
 import type { CameraControls } from './useMapCamera';
 
@@ -14,7 +14,8 @@ const KEEP_AWAKE_TAG = 'followMode';
 export function useFollowMode(camera: CameraControls): void {
   const { location } = useServices();
   const isFocused = useIsFocused();
-  const isActive = useMapStore((state) => state.isFollowing) && isFocused;
+  const isBlocked = useIsLocationBlocked();
+  const isActive = useMapStore((state) => state.isFollowing) && isFocused && !isBlocked;
   const hasViewport = useMapStore((state) => state.viewport !== null);
   const hasFix = useLocationStatus() === 'tracking';
 

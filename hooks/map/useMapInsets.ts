@@ -7,7 +7,7 @@ import { useTarget } from './useTarget';
 // Usual heights, not measured ones: the camera moves in the same frame in which these controls appear.
 const TOP_CONTROLS_HEIGHT = 116;
 const SEARCH_BAR_HEIGHT = 60;
-const GUIDANCE_CARD_HEIGHT = 150;
+const GUIDANCE_CARD_HEIGHT = 180;
 const DEFAULT_SHEET_FRACTION = 0.5;
 
 /** Returns a function that gives the covered parts of the map at the time of its call. sheetHeight is 0 until known. */

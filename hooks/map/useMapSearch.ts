@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
@@ -35,6 +36,8 @@ function setFilterSearch(search: string): void {
 export function useMapSearch(camera: CameraControls, showFocus: (focus: MapFocus) => void): MapSearch {
   const filterSearch = useFilterStore((state) => state.filter.search);
   const [draft, setDraft] = useState<string | null>(null);
+  // Another screen may change the search, and needs Android's back button.
+  if (!useIsFocused() && draft !== null) setDraft(null);
   const applySearch = useDebouncedCallback(setFilterSearch, SEARCH_DELAY_MS);
   const text = draft ?? filterSearch;
   const coordinates = parseCoordinates(text);

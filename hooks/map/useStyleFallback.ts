@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
 import { STYLE_TIMEOUT_MS } from '../../config/map';
@@ -19,6 +20,8 @@ export interface StyleFallback {
 /** Mapbox draws no layer, not even the pins, until a style has loaded. A style that cannot load gives way to Blank. */
 export function useStyleFallback(isMapMounted: boolean): StyleFallback {
   const { connectivity } = usePlatform();
+  // Android pauses a map that another screen covers, so the timeout runs only while it is on top.
+  const isMapVisible = useIsFocused() && isMapMounted;
   const { selectedStyle } = useMapStyles();
   const { styleUrl } = selectedStyle;
   const [load, setLoad] = useState<{ styleUrl: string | null; status: LoadStatus }>({
@@ -34,11 +37,11 @@ export function useStyleFallback(isMapMounted: boolean): StyleFallback {
     if (status === 'failed') {
       return connectivity.subscribe((isOnline) => isOnline && setLoad({ styleUrl, status: 'loading' }));
     }
-    if (status === 'loading' && isMapMounted) {
+    if (status === 'loading' && isMapVisible) {
       const timer = setTimeout(() => setLoad({ styleUrl, status: 'failed' }), STYLE_TIMEOUT_MS);
       return () => clearTimeout(timer);
     }
-  }, [connectivity, isMapMounted, status, styleUrl]);
+  }, [connectivity, isMapVisible, status, styleUrl]);
 
   /** After the style has loaded, an error concerns one tile. After it has failed, a load concerns Blank. */
   function finishLoading(result: LoadStatus): void {
