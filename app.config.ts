@@ -66,6 +66,8 @@ const config: ExpoConfig = {
     infoPlist: {
       NSLocalNetworkUsageDescription:
         'When you switch on the remote API, scripts on your network can read your waypoints.',
+      // HTTPS only, except for the development server and Metro on the local network.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
       LSSupportsOpeningDocumentsInPlace: false,
       CFBundleDocumentTypes: [
         {

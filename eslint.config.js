@@ -34,8 +34,7 @@ module.exports = defineConfig([
         'error',
         {
           alphabetize: { order: 'asc', caseInsensitive: true },
-          'newlines-between': 'always',
-          groups: ['builtin', 'external', ['parent', 'sibling', 'index']],
+          groups: ['builtin', 'external', 'parent', 'sibling', 'index'],
         },
       ],
     },
