@@ -46,7 +46,7 @@ const serverCommands: ConcurrentlyCommandInput[] = [
 ];
 
 const serverProblem = findServerProblem();
-console.log(`Browser preview   http://localhost:${PORTS.preview}`);
+console.log(`Browser preview   http://localhost:${PORTS.preview} (add /?demo for sample caches)`);
 console.log(`Metro for phones  http://${lanAddress ?? 'localhost'}:${PORTS.metro}`);
 if (serverProblem) {
   console.log(`The server is not started: ${serverProblem}.`);
