@@ -50,6 +50,7 @@ export function SignedOutAccounts(): ReactElement {
                 title={t('accounts.connect')}
                 label={t('accounts.connectLabel', { source: SOURCE_NAMES[sourceId] })}
                 variant="text"
+                isCompact
                 onPress={openSignIn}
               />
             }

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SOURCE_NAMES } from '../../config/sourceNames';
 import type { Source } from '../../database/schema/sources';
@@ -18,6 +18,9 @@ import { Text } from '../ui/Text';
 import { CredentialsForm } from './CredentialsForm';
 import { getSourceTone } from './sourceTones';
 
+/** On a narrower screen the badge goes under the name, which would otherwise break inside a word. */
+const MIN_INLINE_BADGE_WIDTH = 360;
+
 interface SourceCardProps {
   source: Source;
   isSessionExpired: boolean;
@@ -28,6 +31,8 @@ export function SourceCard({ source, isSessionExpired }: SourceCardProps): React
   const navigation = useAppNavigation();
   const connection = useSourceConnection(source);
   const [isFormOpen, setIsFormOpen] = useState(false);
+  const { width, fontScale } = useWindowDimensions();
+  const isBadgeInline = width / fontScale >= MIN_INLINE_BADGE_WIDTH;
   const name = SOURCE_NAMES[source.id];
   const { status, accountName, lastSync, isAvailable } = source;
   const hasAccount = status !== 'notConnected';
@@ -54,6 +59,7 @@ export function SourceCard({ source, isSessionExpired }: SourceCardProps): React
     );
   }
 
+  const badge = renderBadge();
   const canConnect = isAvailable && status !== 'connected';
   const connectButton: ButtonProps = {
     title: t('accounts.connect'),
@@ -70,9 +76,11 @@ export function SourceCard({ source, isSessionExpired }: SourceCardProps): React
         tone={isAvailable ? getSourceTone(source.id) : 'neutral'}
         title={name}
         subtitle={getSubtitle()}
-        accessory={renderBadge()}
+        accessory={isBadgeInline && badge}
         trailing={canConnect && !hasAccount && <Button {...connectButton} variant="text" />}
-      />
+      >
+        {!isBadgeInline && badge && <View style={styles.badge}>{badge}</View>}
+      </Row>
       {canConnect && connection.problem && (
         <Text role="alert" variant="subhead" colour="dangerText" style={styles.block}>
           {connection.problem}
@@ -103,5 +111,6 @@ export function SourceCard({ source, isSessionExpired }: SourceCardProps): React
 }
 
 const styles = StyleSheet.create({
+  badge: { flexDirection: 'row', paddingTop: spacing.xs },
   block: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 });

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { setNextTargetOffer, useNextTargetStore } from '../../contexts/nextTargetStore';
 import { useTarget } from '../../hooks/map/useTarget';
 import { useSettings } from '../../hooks/useSettings';
 import { getDisplayName } from '../../services/waypoints/derivedColumns';
-import { radius, shadows, spacing, useTheme } from '../../style/theme';
+import { createThemedStyles, radius, shadows, spacing, useTheme } from '../../style/theme';
 import { formatDistance } from '../../utils/formatting';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -16,6 +15,7 @@ import { WaypointIcon } from '../waypoint/WaypointIcon';
 
 export function NextTargetOffer(): ReactElement | null {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { colours } = useTheme();
   const { units } = useSettings();
   const { target, setTarget } = useTarget();
@@ -54,7 +54,7 @@ export function NextTargetOffer(): ReactElement | null {
   );
 }
 
-const styles = StyleSheet.create({
-  card: { ...shadows.floating, borderRadius: radius.sheet },
-  accept: { paddingHorizontal: spacing.lg },
-});
+const useStyles = createThemedStyles(({ colours }) => ({
+  card: { ...shadows.floating, borderRadius: radius.sheet, borderWidth: 1, borderColor: colours.border },
+  accept: { paddingHorizontal: spacing.md },
+}));

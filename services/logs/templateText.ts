@@ -1,5 +1,5 @@
 import { format } from 'date-fns/format';
-import { and, countDistinct, eq, gt, ne } from 'drizzle-orm';
+import { and, countDistinct, eq, gt, ne, sql } from 'drizzle-orm';
 
 import type { Database } from '../../database/connection';
 import { logs } from '../../database/schema/logs';
@@ -21,7 +21,8 @@ export interface TemplateVisit extends LogTime {
 }
 
 export function countStoredFinds(database: Database): Promise<number> {
-  return database.$count(waypoints, and(eq(waypoints.found, true), eq(waypoints.kind, 'cache')));
+  // The literals let SQLite use the partial index waypoints_found_caches.
+  return database.$count(waypoints, sql`${waypoints.found} = 1 and ${waypoints.kind} = 'cache'`);
 }
 
 /** Includes the finds that the user declared and this phone does not hold. */
