@@ -37,7 +37,9 @@ export function DescriptionTab({ detail }: DescriptionTabProps): ReactElement {
       {descriptions.map((html, index) => (
         <HtmlText key={index} html={html} />
       ))}
-      {descriptions.length === 0 && <Text colour="textMuted">{t('detail.description.empty')}</Text>}
+      {descriptions.length === 0 && !detail.parent && (
+        <Text colour="textMuted">{t('detail.description.empty')}</Text>
+      )}
       {details.hint !== '' && <HintCard hint={details.hint} />}
       {details.attributes.length > 0 && (
         <ChipGroup>
@@ -46,7 +48,7 @@ export function DescriptionTab({ detail }: DescriptionTabProps): ReactElement {
           ))}
         </ChipGroup>
       )}
-      <ListingCredit detail={detail} />
+      {!detail.parent && <ListingCredit detail={detail} />}
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useTarget } from '../../hooks/map/useTarget';
 import { useExternalNavigation } from '../../hooks/navigation/useExternalNavigation';
@@ -14,6 +14,9 @@ import { ButtonRow } from '../ui/ButtonRow';
 import { MenuSheet } from '../ui/MenuSheet';
 import { ActionButton } from './ActionButton';
 import { useDetailMenuItems } from './useDetailMenuItems';
+
+/** In a narrower window, the title of a full-size button wraps. */
+const MIN_FULL_SIZE_WIDTH = 360;
 
 interface DetailActionsProps {
   detail: WaypointDetail;
@@ -30,6 +33,7 @@ export function DetailActions({ detail, onSetTarget, onDeleted }: DetailActionsP
   const { target, removeTarget } = useTarget();
   const menuItems = useDetailMenuItems(detail, onDeleted);
   const [openSheet, setOpenSheet] = useState<'lists' | 'more' | null>(null);
+  const isNarrow = useWindowDimensions().width < MIN_FULL_SIZE_WIDTH;
   const coordinates = getDisplayCoordinates(waypoint);
   const name = getDisplayName(waypoint);
   const cacheId = waypoint.parentId ?? waypoint.id;
@@ -41,6 +45,7 @@ export function DetailActions({ detail, onSetTarget, onDeleted }: DetailActionsP
           <Button
             title={t('detail.actions.removeTarget')}
             icon="near-me-disabled"
+            isCompact={isNarrow}
             variant="secondary"
             onPress={removeTarget}
           />
@@ -48,6 +53,7 @@ export function DetailActions({ detail, onSetTarget, onDeleted }: DetailActionsP
           <Button
             title={t('detail.actions.setTarget')}
             icon="near-me"
+            isCompact={isNarrow}
             isDisabled={!coordinates}
             onPress={() => onSetTarget(waypoint.id)}
           />
@@ -55,6 +61,7 @@ export function DetailActions({ detail, onSetTarget, onDeleted }: DetailActionsP
         <Button
           title={t('detail.actions.logVisit')}
           icon="edit-note"
+          isCompact={isNarrow}
           variant="secondary"
           onPress={() => navigation.push('LogVisit', { waypointId: cacheId })}
         />

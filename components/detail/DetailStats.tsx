@@ -21,7 +21,10 @@ export function DetailStats({ waypoint }: DetailStatsProps): ReactElement {
     },
     { label: t('detail.stats.difficulty'), value: difficulty },
     { label: t('detail.stats.terrain'), value: terrain },
-    { label: t('detail.stats.size'), value: size && t(`common.sizes.${size}`) },
+    {
+      label: t('detail.stats.size'),
+      value: size && t(size === 'virtual' ? 'detail.stats.noContainer' : `common.sizes.${size}`),
+    },
     {
       label: t('detail.stats.favourites'),
       value: favouritePoints === null ? null : formatCount(favouritePoints),

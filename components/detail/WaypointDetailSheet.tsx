@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useRoute } from '@react-navigation/native';
 import { type ReactElement, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -56,6 +56,11 @@ export function WaypointDetailSheet({
   useEffect(() => {
     if (waypointId !== null) reportHeight(restingHeight);
   }, [waypointId, restingHeight]);
+
+  // "Show on map" and "Set as target" pass new parameters to the map, which an expanded sheet would hide.
+  const { params } = useRoute();
+  const revealMap = useEffectEvent(() => isExpanded && sheetRef.current?.collapse());
+  useEffect(() => void revealMap(), [params]);
 
   useBackButton(isFocused && waypointId !== null, () =>
     isExpanded ? sheetRef.current?.collapse() : onClose(),

@@ -122,10 +122,10 @@ export function WaypointDetailView({
       {(sheet?.isContentMounted ?? true) && (
         <HtmlProvider>
           <View style={styles.section}>
+            {tab === 'description' && <DescriptionTab detail={detail} />}
             {tab === 'description' && parent && (
               <ChildFormulaSection cache={parent} child={waypoint} formula={formula} />
             )}
-            {tab === 'description' && <DescriptionTab detail={detail} />}
             {tab === 'waypoints' && (
               <ChildrenTab detail={detail} onSelectWaypoint={onSelectWaypoint} onSetTarget={showTarget} />
             )}

@@ -56,7 +56,6 @@ export function ChildFormulaSection({ cache, child, formula }: ChildFormulaSecti
             {(result || !coordinates) && (
               <Button
                 title={t(result ? 'formulas.edit' : 'detail.actions.addFormula')}
-                icon="functions"
                 variant="secondary"
                 isCompact
                 onPress={() => navigation.push('Formula', { parentId: cache.id, waypointId: child.id })}
@@ -65,7 +64,6 @@ export function ChildFormulaSection({ cache, child, formula }: ChildFormulaSecti
             {(result || coordinates) && (
               <Button
                 title={t('formulas.useAsCorrected')}
-                icon="extension"
                 variant="secondary"
                 isCompact
                 isDisabled={!coordinates}

@@ -98,7 +98,6 @@ export function FormulaEditForm({ cache, child }: FormulaEditFormProps): ReactEl
               <ButtonRow>
                 <Button
                   title={t('detail.actions.setTarget')}
-                  icon="near-me"
                   variant="secondary"
                   isCompact
                   isDisabled={!coordinates || isSaving}
@@ -106,7 +105,6 @@ export function FormulaEditForm({ cache, child }: FormulaEditFormProps): ReactEl
                 />
                 <Button
                   title={t('formulas.useAsCorrected')}
-                  icon="extension"
                   variant="secondary"
                   isCompact
                   isDisabled={!coordinates || isSaving}

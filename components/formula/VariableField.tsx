@@ -10,7 +10,7 @@ import { createThemedStyles, radius, sizes, spacing } from '../../style/theme';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
 
-const MIN_FIELD_WIDTH = 136;
+const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
 
 interface VariableFieldProps {
   owner: VariableOwner;
@@ -36,7 +36,7 @@ export function VariableField({
   const isCalculation = isCalculated(text);
   const letterValue = isCalculation ? 0 : getLetterValue(text);
   return (
-    <View style={[styles.row, { flexBasis: isCalculation ? '100%' : MIN_FIELD_WIDTH * fontScale }]}>
+    <View style={[styles.row, (isCalculation || fontScale > MAX_TWO_COLUMN_FONT_SCALE) && styles.wide]}>
       <View aria-hidden style={[styles.name, isMissing && styles.missingName]}>
         <Text weight="700" colour={isMissing ? 'warningText' : 'link'} isMonospace>
           {name}
@@ -66,7 +66,8 @@ export function VariableField({
 }
 
 const useStyles = createThemedStyles(({ tones }) => ({
-  row: { flexGrow: 1, flexDirection: 'row', alignItems: 'flex-start', gap: spacing.xs },
+  row: { width: '48%', flexDirection: 'row', alignItems: 'flex-start', gap: spacing.xs },
+  wide: { width: '100%' },
   name: {
     minWidth: sizes.iconTile,
     minHeight: sizes.button,

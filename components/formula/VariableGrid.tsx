@@ -31,5 +31,5 @@ export function VariableGrid({ footnote, onAdd, children }: VariableGridProps): 
 
 const styles = StyleSheet.create({
   container: { gap: spacing.sm },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.sm },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: spacing.sm },
 });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Waypoint } from '../../database/schema/waypoints';
 import type { WaypointDetail } from '../../services/detail/detailService';
 import type { FormulaInput } from '../../services/formulas/formulaService';
+import { splitFormulaLines } from '../../services/formulas/parseFormula';
 import { getDisplayName } from '../../services/waypoints/derivedColumns';
 import { useDiscardConfirmation } from '../useDiscardConfirmation';
 import { useServiceMutation } from '../useServiceMutation';
@@ -23,7 +24,7 @@ export function useFormulaForm(cache: Waypoint, child: WaypointDetail | null): F
     initialValues: {
       name: child ? getDisplayName(child.waypoint) : '',
       typeImage: child?.waypoint.typeImage ?? 'final',
-      formula: child?.formula ?? '',
+      formula: splitFormulaLines(child?.formula ?? ''),
     },
     // The screen has three save buttons, so each calls `save` with what follows.
     onSubmit: () => undefined,

@@ -1,13 +1,15 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
 import type { ListVariables } from '../../services/formulas/formulaService';
-import type { VariableOwner, VariableScope } from '../../services/formulas/variableScopes';
+import { replaceValue, type VariableOwner, type VariableScope } from '../../services/formulas/variableScopes';
 import { type AutosavedText, useAutosavedText } from '../detail/useAutosavedText';
 import { useServiceQuery } from '../useServiceQuery';
 
+const SCOPES_KEY = 'variableScopes';
+
 export function useVariableScopes(cacheId: string): UseQueryResult<VariableScope[]> {
   return useServiceQuery({
-    key: ['variableScopes', cacheId],
+    key: [SCOPES_KEY, cacheId],
     topics: ['variables', 'lists'],
     load: ({ formulas }) => formulas.getScopes(cacheId),
   });
@@ -21,6 +23,15 @@ export function useListVariables(listId: string): UseQueryResult<ListVariables |
   });
 }
 
+/** Results use the typed value at once, so that a busy database never leaves an outdated position to tap. */
 export function useVariableText(owner: VariableOwner, name: string, storedValue: string): AutosavedText {
-  return useAutosavedText(storedValue, ({ formulas }, value) => formulas.setVariable(owner, name, value));
+  const queryClient = useQueryClient();
+  return useAutosavedText(storedValue, ({ formulas }, value) => {
+    const filter = { queryKey: [SCOPES_KEY] };
+    void queryClient.cancelQueries(filter);
+    queryClient.setQueriesData<VariableScope[]>(filter, (scopes) =>
+      scopes?.map((scope) => (scope.owner.id === owner.id ? replaceValue(scope, name, value.trim()) : scope)),
+    );
+    return formulas.setVariable(owner, name, value);
+  });
 }

@@ -9,6 +9,7 @@ import type { ServiceContext } from '../ServiceContext';
 import { hasMembership } from '../waypoints/conditions';
 import type { VariableValues } from './evaluateExpression';
 import { evaluateFormula } from './evaluateFormula';
+import { toSingleLine } from './parseFormula';
 import { readFormulas, updateFormulaPositions, writeFormula } from './updateFormulaPositions';
 import {
   readVariableScopes,
@@ -77,7 +78,7 @@ export function createFormulaService({
             coordinates: null,
           });
         }
-        await writeFormula(transaction, id, formula.trim());
+        await writeFormula(transaction, id, toSingleLine(formula));
       });
       changes.publish('waypoints');
       return id;

@@ -52,6 +52,10 @@ export function maskGroups(text: string): string {
   });
 }
 
+export function toSingleLine(formula: string): string {
+  return normalizeNotation(formula).replace(/\n/g, ' ').trim();
+}
+
 function matchFormula(normalizedText: string): RegExpExecArray | null {
   return normalizedText.length <= MAX_FORMULA_LENGTH
     ? FORMULA_PATTERN.exec(maskGroups(normalizedText))
@@ -75,7 +79,7 @@ function parseHalf([
 
 /** Returns null when text is not a position in degrees and decimal minutes whose parts are expressions. */
 export function parseFormula(text: string): ParsedFormula | null {
-  const formula = normalizeNotation(text).trim();
+  const formula = toSingleLine(text);
   const match = matchFormula(formula);
   if (!match) return null;
 
@@ -93,7 +97,7 @@ export function parseFormula(text: string): ParsedFormula | null {
 
 /** For display: puts the longitude on a line of its own. Returns text unchanged when it is no formula. */
 export function splitFormulaLines(text: string): string {
-  const formula = normalizeNotation(text).trim();
+  const formula = toSingleLine(text);
   const match = matchFormula(formula);
   if (!match) return text;
   const offset = match.slice(1, 8).join('').length;

@@ -62,6 +62,12 @@ export async function readVariableScopes(
   return scopesByCacheId;
 }
 
+/** An empty value removes the variable, so that a later scope's value applies. */
+export function replaceValue(scope: VariableScope, name: string, value: string): VariableScope {
+  const entries = Object.entries({ ...scope.values, [name]: value });
+  return { ...scope, values: Object.fromEntries(entries.filter(([, entryValue]) => entryValue !== '')) };
+}
+
 /** For each name, the first scope that has a value decides. */
 export function resolveValues(scopes: VariableScope[]): VariableValues {
   return scopes.reduceRight<VariableValues>((values, scope) => ({ ...values, ...scope.values }), {});
