@@ -1,5 +1,5 @@
-import type { Waypoint } from '../database/schema/waypoints';
 import type { BoundingBox, Coordinates } from './geo';
+import type { CacheStatus, Pin, TypeImage } from './waypoint';
 
 /** The map is always north-up and flat, so a centre and a zoom level define the view. */
 export interface MapCamera {
@@ -36,8 +36,13 @@ export interface MapRegion {
   rowCount: number;
 }
 
-export interface MapPin
-  extends Coordinates, Pick<Waypoint, 'id' | 'typeImage' | 'pin' | 'status' | 'found' | 'didNotFind'> {
+export interface MapPin extends Coordinates {
+  id: string;
+  typeImage: TypeImage;
+  pin: Pin;
+  status: CacheStatus;
+  found: boolean;
+  didNotFind: boolean;
   isChild: boolean;
   isSolved: boolean;
   isHighlighted: boolean;

@@ -74,9 +74,11 @@ export function useMapCamera(
       .then((storedCamera) => isMounted && restoreCamera(storedCamera ?? null));
     return () => {
       isMounted = false;
+      saveCamera.cancel();
+      publishViewportAtRest.cancel();
       resetMapStore();
     };
-  }, [services]);
+  }, [services, saveCamera, publishViewportAtRest]);
 
   const handleResize = useEffectEvent(() => useMapStore.getState().viewport && publishViewport());
   useEffect(() => void handleResize(), [width, height]);

@@ -1,7 +1,15 @@
+import { startActivityAsync } from 'expo-intent-launcher';
+import { openSettings } from 'expo-linking';
 import * as Location from 'expo-location';
+import { Platform } from 'react-native';
 
 import { createNativeLocation } from './location';
 
+jest.mock('expo-intent-launcher', () => ({
+  ActivityAction: { LOCATION_SOURCE_SETTINGS: 'android.settings.LOCATION_SOURCE_SETTINGS' },
+  startActivityAsync: jest.fn(),
+}));
+jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
 jest.mock('expo-location', () => ({
   ...jest.requireActual('expo-location'),
   hasServicesEnabledAsync: jest.fn(),
@@ -46,4 +54,13 @@ test.each([
   jest.mocked(Location.watchHeadingAsync).mock.lastCall[0](reading);
 
   expect(listener).toHaveBeenCalledWith(expectedDegrees);
+});
+
+test("the service settings are the location switch on Android and the app's settings on iOS", async () => {
+  await createNativeLocation().openServiceSettings();
+
+  const calls = [jest.mocked(startActivityAsync).mock.calls, jest.mocked(openSettings).mock.calls];
+  expect(calls).toEqual(
+    Platform.OS === 'android' ? [[['android.settings.LOCATION_SOURCE_SETTINGS']], []] : [[], [[]]],
+  );
 });

@@ -1,7 +1,8 @@
 import { Camera, Images, MapView } from '@rnmapbox/maps';
 import type { Position } from 'geojson';
 import { type ComponentRef, type ReactElement, useImperativeHandle, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAP_ZOOM_RANGE } from '../../../config/map';
 import type { Coordinates } from '../../../types/geo';
@@ -31,6 +32,10 @@ export function MapboxView({
   const cameraRef = useRef<ComponentRef<typeof Camera>>(null);
   const [defaultStop, setDefaultStop] = useState(() => toCameraStop(initialCamera));
 
+  const safeArea = useSafeAreaInsets();
+  // iOS measures from the safe area. Android reads the value as an integer.
+  const ornamentBottom = Math.round(attributionBottom - (Platform.OS === 'ios' ? safeArea.bottom : 0));
+
   useImperativeHandle(ref, () => ({
     moveCamera(camera, durationMs) {
       // MapView mounts its children after its first layout.
@@ -52,8 +57,8 @@ export function MapboxView({
       rotateEnabled={false}
       pitchEnabled={false}
       scaleBarEnabled={false}
-      logoPosition={{ bottom: attributionBottom, left: WORDMARK_LEFT }}
-      attributionPosition={{ bottom: attributionBottom, left: ATTRIBUTION_LEFT }}
+      logoPosition={{ bottom: ornamentBottom, left: WORDMARK_LEFT }}
+      attributionPosition={{ bottom: ornamentBottom, left: ATTRIBUTION_LEFT }}
       // onMapIdle waits for every tile, so with a slow network it would hold the pins back.
       onCameraChanged={({ properties, gestures }) =>
         props.onCameraChange(
