@@ -110,6 +110,7 @@ export function WaypointBrowser({ list }: WaypointBrowserProps): ReactElement {
         headerActions: (
           <Button
             title={t(selection.isAll ? 'waypoints.selection.none' : 'waypoints.selection.all')}
+            label={t(selection.isAll ? 'waypoints.selection.selectNone' : 'waypoints.selection.selectAll')}
             variant="text"
             isCompact
             onPress={selection.isAll ? selection.selectNone : selection.selectAll}
