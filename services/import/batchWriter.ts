@@ -10,6 +10,8 @@ import { mergeWaypoints } from './mergeWaypoints';
 
 /** A batch ends at either size. Screens' queries wait for its transaction, so it must stay short. */
 const BATCH_RECORD_COUNT = 250;
+/** One chunk of small records can overfill a batch. */
+const MAX_BATCH_RECORD_COUNT = 300;
 const BATCH_BYTES = 2.5 * 1024 * 1024;
 const PROGRESS_INTERVAL_MS = 250;
 /** Each publication makes the map and the lists query again. */
@@ -76,8 +78,8 @@ export function createBatchWriter(context: ServiceContext, options: BatchWriterO
     flushedByteCount = byteCount;
     const waypoints = pendingWaypoints.splice(0);
     const failures = pendingFailures.splice(0);
-    for (let start = 0; start < waypoints.length; start += 2 * BATCH_RECORD_COUNT) {
-      await storeWaypoints(waypoints.slice(start, start + 2 * BATCH_RECORD_COUNT));
+    for (let start = 0; start < waypoints.length; start += MAX_BATCH_RECORD_COUNT) {
+      await storeWaypoints(waypoints.slice(start, start + MAX_BATCH_RECORD_COUNT));
     }
     if (failures.length > 0)
       await context.runTransaction((_, driver) => report.addFailures(driver, failures));

@@ -70,6 +70,7 @@ async function mergeRecords(
     transaction,
     storedTopLevel.filter(({ row }) => cacheCodes.has(row.code)),
   );
+  await yieldToEventLoop();
   const storedChildren = await loadChildDrafts(transaction, {
     parentIds: storedTopLevel.filter(({ row }) => parentCodes.has(row.code)).map(({ row }) => row.id),
     parentCodes: [...parentCodes],
@@ -95,14 +96,15 @@ async function mergeRecords(
     for (const orphan of orphans) {
       if (references.includes(orphan.row.parentCode ?? '')) attachChild(orphan, draft, times);
     }
+    await yieldToEventLoop();
   }
   const topLevelDrafts = [...mergedDrafts];
   for (const imported of childRecords) {
     const parent = findParent(topLevelIndex, imported);
     const draft = mergeIntoIndex(childIndex, imported, findChildMatch(childIndex, imported, parent));
     if (parent) attachChild(draft, parent, times);
+    await yieldToEventLoop();
   }
-  await yieldToEventLoop();
   await saveDrafts(driver, [...topLevelIndex.values(), ...childIndex.values()].flat());
 
   const added = topLevelDrafts.filter(({ stored }) => !stored).length;

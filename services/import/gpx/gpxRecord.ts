@@ -6,24 +6,32 @@ import { LISTING_CONTENT_NAMES } from './listingContent';
 import { InvalidRecordError } from './values';
 
 const CACHE_EXTENSION_NAMES = ['cache', 'terracache', 'geocache'];
-/** Elements of text whose local name occurs once in a record. */
+/** Elements of text whose local name identifies them. fast-xml-parser reads those that depend on their parent. */
 const TEXT_NAMES = [
-  'time',
-  'sym',
-  'desc',
-  'cmt',
-  'url',
-  'urlname',
-  'owner',
-  'placed_by',
-  'encoded_hints',
-  'hint',
-  'hints',
-  'personal_note',
-  'GcNote',
+  ...['time', 'sym', 'desc', 'cmt', 'url', 'urlname'],
+  ...['owner', 'placed_by', 'container', 'difficulty', 'terrain', 'personal_note', 'favorite_points'],
+  ...['encoded_hints', 'hint', 'hints', 'Parent'],
 ] as const;
-const UNUSED_NAMES = ['country', 'state', 'travelbugs', 'images', 'CacheImages', 'LogImages', 'CustomData'];
-const CUT_PATTERN = createCutPattern([...LISTING_CONTENT_NAMES, ...TEXT_NAMES, ...UNUSED_NAMES]);
+/** GSAK's extension has about 25 more, which are not used. */
+const GSAK_TEXT_NAMES = [
+  'Code',
+  'Parent',
+  'LatBeforeCorrect',
+  'LonBeforeCorrect',
+  'FavPoints',
+  'GcNote',
+  'DNF',
+] as const;
+const UNUSED_NAMES = ['country', 'state', 'travelbugs', 'images'];
+const CUT_PATTERN = createCutPattern([
+  ...LISTING_CONTENT_NAMES,
+  ...TEXT_NAMES,
+  ...UNUSED_NAMES,
+  'wptExtension',
+]);
+const GSAK_PATTERN = createCutPattern(GSAK_TEXT_NAMES);
+
+type TextName = (typeof TEXT_NAMES | typeof GSAK_TEXT_NAMES)[number];
 
 /** The parts of a <wpt>. Extensions are matched by local name, since producers bind the prefixes differently. */
 export interface GpxRecord {
@@ -31,8 +39,8 @@ export interface GpxRecord {
   /** The extension of Groundspeak, TerraCaching or Geocaching Australia. */
   cache: XmlElement | undefined;
   opencaching: XmlElement | undefined;
-  gsak: XmlElement | undefined;
-  cachebox: XmlElement | undefined;
+  /** The first element of each local name in content and in GSAK's extension. */
+  elementsByName: Map<string, CutElement>;
   /** The elements that bypassed fast-xml-parser. */
   content: CutElement[];
   /** The text of wpt/type, or an empty string. */
@@ -48,27 +56,38 @@ function limitStructure(xml: string): string {
   return shortenedXml;
 }
 
+function indexElements(
+  elements: CutElement[],
+  index = new Map<string, CutElement>(),
+): Map<string, CutElement> {
+  for (const element of elements) {
+    if (element.localName === 'wptExtension')
+      indexElements(cutElements(element.content, GSAK_PATTERN).elements, index);
+    else if (!index.has(element.localName)) index.set(element.localName, element);
+  }
+  return index;
+}
+
 export function readRecord(xml: string): GpxRecord {
   const { elements, remainder } = cutElements(xml, CUT_PATTERN);
   const wpt = parseElement(limitStructure(remainder));
   // Extensions are children of wpt in GPX 1.0, and of wpt/extensions in GPX 1.1.
-  const extensions = { ...wpt, children: wpt.children.concat(findChild(wpt, 'extensions')?.children ?? []) };
-  const caches = extensions.children.filter(({ name }) => CACHE_EXTENSION_NAMES.includes(name));
+  const extensions = wpt.children.concat(findChild(wpt, 'extensions')?.children ?? []);
+  const caches = extensions.filter(({ name }) => CACHE_EXTENSION_NAMES.includes(name));
   // oc:cache has the local name of groundspeak:cache, and no name.
   const cache = caches.find((element) => findChild(element, 'name')) ?? caches[0];
   return {
     wpt,
     cache,
     opencaching: caches.find((element) => element !== cache),
-    gsak: findChild(extensions, 'wptExtension'),
-    cachebox: findChild(extensions, 'cachebox-extension'),
+    elementsByName: indexElements(elements),
     content: elements,
     typeText: getChildText(wpt, 'type') ?? '',
   };
 }
 
 /** Returns null when the element is absent or empty. */
-export function getText({ content }: GpxRecord, name: (typeof TEXT_NAMES)[number]): string | null {
-  for (const element of content) if (element.localName === name) return getCutText(element) || null;
-  return null;
+export function getText({ elementsByName }: GpxRecord, name: TextName): string | null {
+  const element = elementsByName.get(name);
+  return (element && getCutText(element)) || null;
 }

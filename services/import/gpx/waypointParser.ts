@@ -30,13 +30,11 @@ function stripTypeAffixes(typeText: string | null): string | null {
 }
 
 /** With GSAK's LatBeforeCorrect, the position of wpt is the corrected one. */
-function readPositions({
-  wpt,
-  gsak,
-}: GpxRecord): Pick<ImportedWaypoint, 'coordinates' | 'correctedCoordinates'> {
+function readPositions(record: GpxRecord): Pick<ImportedWaypoint, 'coordinates' | 'correctedCoordinates'> {
+  const { wpt } = record;
   const position = parsePosition(getAttribute(wpt, 'lat'), getAttribute(wpt, 'lon'));
-  const originalLat = getChildText(gsak, 'LatBeforeCorrect');
-  const originalLon = getChildText(gsak, 'LonBeforeCorrect');
+  const originalLat = getText(record, 'LatBeforeCorrect');
+  const originalLon = getText(record, 'LonBeforeCorrect');
   if (originalLat === null || originalLon === null)
     return { coordinates: position, correctedCoordinates: null };
   return { coordinates: parsePosition(originalLat, originalLon), correctedCoordinates: position };
@@ -44,13 +42,13 @@ function readPositions({
 
 /** Reads the fields that every kind has. The result is a plain waypoint. */
 function readPoint(record: GpxRecord): ImportedWaypoint {
-  const { wpt, gsak, typeText } = record;
+  const { wpt, typeText } = record;
   const { coordinates, correctedCoordinates } = readPositions(record);
   const symbol = getText(record, 'sym');
   const rawType = stripTypeAffixes(typeText) ?? symbol;
   return {
     kind: 'plain',
-    code: getChildText(gsak, 'Code') ?? getChildText(wpt, 'name') ?? '',
+    code: getText(record, 'Code') ?? getChildText(wpt, 'name') ?? '',
     parentCode: null,
     name: getText(record, 'urlname'),
     coordinates,
@@ -75,7 +73,7 @@ function readPoint(record: GpxRecord): ImportedWaypoint {
     note: getText(record, 'GcNote'),
     attributes: null,
     found: symbol?.toLowerCase() === 'geocache found' || typeText.toLowerCase().endsWith('|found'),
-    didNotFind: parseBoolean(getChildText(gsak, 'DNF')) ?? false,
+    didNotFind: parseBoolean(getText(record, 'DNF')) ?? false,
     logs: [],
   };
 }
@@ -89,12 +87,12 @@ function readStatus(cache: XmlElement | undefined): CacheStatus | null {
 }
 
 function readCache(record: GpxRecord, point: ImportedWaypoint): ImportedWaypoint {
-  const { wpt, cache, opencaching, gsak } = record;
+  const { wpt, cache, opencaching } = record;
   const rawType = stripTypeAffixes(
     getChildText(cache, 'type') ?? getChildText(cache, 'style') ?? record.typeText,
   );
   const rawSize =
-    getChildText(opencaching, 'size') ?? getChildText(cache, 'container') ?? getChildText(cache, 'size');
+    getChildText(opencaching, 'size') ?? getText(record, 'container') ?? getChildText(cache, 'size');
   const label = getChildText(wpt, 'name');
   return Object.assign(
     point,
@@ -108,12 +106,12 @@ function readCache(record: GpxRecord, point: ImportedWaypoint): ImportedWaypoint
       name: getChildText(cache, 'name') ?? point.name ?? getText(record, 'desc'),
       rawType,
       size: rawSize === null ? null : getCacheSize(rawSize),
-      difficulty: parseRating(getChildText(cache, 'difficulty')),
-      terrain: parseRating(getChildText(cache, 'terrain')),
+      difficulty: parseRating(getText(record, 'difficulty')),
+      terrain: parseRating(getText(record, 'terrain')),
       status: readStatus(cache),
       owner: getText(record, 'owner') ?? getText(record, 'placed_by'),
       hiddenDate: parseDay(getText(record, 'time')),
-      favouritePoints: parseCount(getChildText(cache, 'favorite_points') ?? getChildText(gsak, 'FavPoints')),
+      favouritePoints: parseCount(getText(record, 'favorite_points') ?? getText(record, 'FavPoints')),
       requiresPassword: parseBoolean(getChildText(opencaching, 'requires_password')),
       hint: getText(record, 'encoded_hints') ?? getText(record, 'hint') ?? getText(record, 'hints'),
       note: getText(record, 'personal_note') ?? point.note,
@@ -156,8 +154,9 @@ export function createWaypointParser(): (xml: string) => ImportedWaypoint {
   const codesByAlias = new Map<string, string>();
   let lastTerraCache: { id: string | null; code: string } | null = null;
 
-  function findParentCode({ cache, gsak, cachebox, typeText }: GpxRecord, code: string): string | null {
-    const parent = getChildText(gsak, 'Parent') ?? getChildText(cachebox, 'Parent');
+  function findParentCode(record: GpxRecord, code: string): string | null {
+    const { cache, typeText } = record;
+    const parent = getText(record, 'Parent');
     if (parent !== null) return codesByAlias.get(parent) ?? normalizeCacheCode(parent);
     if (/^Waypoint\|/i.test(typeText)) return normalizeCacheCode(getParentCodeBySuffix(code));
     if (cache?.name !== 'terracache') return null;

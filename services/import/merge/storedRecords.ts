@@ -13,6 +13,7 @@ import type { ImportedWaypoint } from '../../../types/importedWaypoint';
 import type { SqlDriver } from '../../../types/sql';
 import { isInIdSet } from '../../waypoints/conditions';
 import { computeDerivedColumns, type DerivedColumns } from '../../waypoints/derivedColumns';
+import { yieldToEventLoop } from '../eventLoop';
 import { POSITION_TOLERANCE_DEGREES } from './positions';
 import { upsertRows } from './upsertRows';
 
@@ -28,7 +29,7 @@ export interface WaypointRecord {
   logs: LogRow[];
 }
 
-/** A record during a merge. The merge replaces row, details and logs, and never mutates them. */
+/** A record during a merge. The merge replaces row, details and logs, so stored keeps the earlier state. */
 export interface Draft extends WaypointRecord {
   /** The state in the database, or null for a new record. */
   stored: WaypointRecord | null;
@@ -131,13 +132,16 @@ function getChangedLogs({ logs, stored }: Draft): LogRow[] {
 
 /** Writes what differs from the database. drafts lists each parent before its children. */
 export async function saveDrafts(driver: SqlDriver, drafts: Draft[]): Promise<void> {
-  const rows = drafts
-    .filter(({ row, stored }) => row !== stored?.row)
-    .map(({ row }) => ({ ...row, ...computeDerivedColumns(row) }));
-  const details = drafts
-    .filter((draft) => !draft.stored || !hasSameValues(draft.details, draft.stored.details))
-    .map((draft) => draft.details);
-  const logs = drafts.flatMap(getChangedLogs);
+  const rows: Waypoint[] = [];
+  const details: WaypointDetails[] = [];
+  const logs: LogRow[] = [];
+  for (const draft of drafts) {
+    const { row, stored } = draft;
+    if (row !== stored?.row) rows.push(Object.assign(row, computeDerivedColumns(row)));
+    if (!stored || !hasSameValues(draft.details, stored.details)) details.push(draft.details);
+    for (const log of getChangedLogs(draft)) logs.push(log);
+    await yieldToEventLoop();
+  }
   await upsertRows(driver, waypoints, rows, ['id']);
   await upsertRows(driver, waypointDetails, details, ['waypointId']);
   // SQLite assigns an id in place of null.

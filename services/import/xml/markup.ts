@@ -4,7 +4,6 @@ import { escapeUTF8 } from 'entities/escape';
 const CDATA = { opener: '<![CDATA[', closer: ']]>' };
 const COMMENT = { opener: '<!--', closer: '-->' };
 const NAME_TERMINATORS = ' \t\r\n/>';
-const ATTRIBUTE_PATTERN = /(?:^|\s)([^\s=]+)\s*=\s*(?:"([^"]*)"|'([^']*)')/g;
 /** The control characters that XML 1.0 forbids, and the carriage return. */
 const CONTROL_CHARACTERS = /[\0-\x08\x0B-\x1F]/;
 const FORBIDDEN_CHARACTERS = /[\0-\x08\x0B\x0C\x0E-\x1F]/g;
@@ -66,19 +65,28 @@ function decodeCodeUnit(_reference: string, decimal?: string, hexadecimal = ''):
 export function decodeText(escapedText: string): string {
   let text = escapedText;
   if (text.includes('&')) {
-    // Escaped HTML is mostly these two, and without a JIT replaceAll is three times as fast as decodeXML.
-    text = decodeXML(text.replaceAll('&lt;', '<').replaceAll('&gt;', '>'));
+    // Escaped HTML is mostly these three, and without a JIT replace is over twice as fast as decodeXML.
+    text = decodeXML(
+      text
+        .replace(/&lt;/g, '<')
+        .replace(/&gt;/g, '>')
+        .replace(/&quot;/g, '"'),
+    );
     if (text.includes('\uFFFD')) text = decodeXML(escapedText.replace(CODE_UNIT_REFERENCES, decodeCodeUnit));
   }
   if (CONTROL_CHARACTERS.test(text)) text = text.replace(FORBIDDEN_CHARACTERS, '').replace(/\r\n?/g, '\n');
   return text.trim();
 }
 
+const attributePatterns = new Map<string, RegExp>();
+
 /** Returns the decoded value of the attribute with localName in attributeText, or null. */
 export function findAttribute(attributeText: string, localName: string): string | null {
-  ATTRIBUTE_PATTERN.lastIndex = 0;
-  for (let match; (match = ATTRIBUTE_PATTERN.exec(attributeText));) {
-    if (getLocalName(match[1] ?? '') === localName) return decodeText(match[2] ?? match[3] ?? '');
+  let pattern = attributePatterns.get(localName);
+  if (!pattern) {
+    pattern = new RegExp(`(?:^|[\\s:])${localName}\\s*=\\s*(?:"([^"]*)"|'([^']*)')`);
+    attributePatterns.set(localName, pattern);
   }
-  return null;
+  const match = pattern.exec(attributeText);
+  return match && decodeText(match[1] ?? match[2] ?? '');
 }
