@@ -32,6 +32,8 @@ function createDatabase(execute: SqlDriver['execute']): Database {
 /** Migrates the database behind driver. On failure it closes driver, and the file is unchanged. */
 export async function connectDatabase(driver: SqlDriver): Promise<DatabaseConnection> {
   try {
+    // Fewer descriptions overflow a larger page, which makes imports faster. It affects only a new file.
+    await driver.executeScript('PRAGMA page_size = 16384');
     await migrateDatabase(driver);
     // Android gives SQLite no directory for temporary files.
     await driver.executeScript(

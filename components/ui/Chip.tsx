@@ -57,7 +57,7 @@ export function Chip({
   );
 }
 
-const useStyles = createThemedStyles(({ colours }) => ({
+const useStyles = createThemedStyles(({ colours, isDark }) => ({
   touchArea: { paddingVertical: spacing.xs, maxWidth: '100%' },
   pill: {
     minHeight: sizes.touchTarget - spacing.sm,
@@ -70,7 +70,7 @@ const useStyles = createThemedStyles(({ colours }) => ({
     justifyContent: 'center',
     gap: 6,
   },
-  floating: { backgroundColor: colours.surface, ...shadows.subtle },
+  floating: { backgroundColor: isDark ? colours.surfaceSubtle : colours.surface, ...shadows.subtle },
   selected: { backgroundColor: colours.action },
   title: { flexShrink: 1 },
 }));

@@ -34,3 +34,9 @@ Object.assign(NativeModules.RNMBXModule.EventTypes, {
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
+
+// These libraries ship no mock of the Android modules that they require on import.
+for (const name of ['RNCDatePicker', 'RNCTimePicker', 'RNCMaterialDatePicker', 'RNCMaterialTimePicker']) {
+  NativeModules[name] = { open: jest.fn(), dismiss: jest.fn() };
+}
+jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn() }));
