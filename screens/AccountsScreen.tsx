@@ -7,7 +7,7 @@ import { EmptyState } from '../components/ui/EmptyState';
 import { QueryState } from '../components/ui/QueryState';
 import { Screen } from '../components/ui/Screen';
 import { useFileImport } from '../hooks/files/useFileImport';
-import { useAccounts, useSessionActions } from '../hooks/sources/useSession';
+import { useAccounts, useSessionActions } from '../hooks/sources/useAccounts';
 import { useServices } from '../hooks/useServices';
 
 export function AccountsScreen(): ReactElement {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import type { Source } from '../../database/schema/sources';
-import { useSessionActions, useSourceRefresh } from '../../hooks/sources/useSession';
+import { useSessionActions, useSourceRefresh } from '../../hooks/sources/useAccounts';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { getErrorMessage } from '../../services/errors';

@@ -5,6 +5,7 @@ import { useFilterStore } from '../../contexts/filterStore';
 import { setNextTargetOffer } from '../../contexts/nextTargetStore';
 import { showError, showMessage } from '../../contexts/snackbarStore';
 import { reportError } from '../../services/errors';
+import type { QuickLogResult } from '../../services/logs/logService';
 import type { LogType } from '../../types/log';
 import { useAppNavigation } from '../useAppNavigation';
 import { useServices } from '../useServices';
@@ -17,24 +18,24 @@ export function useQuickLog(waypointId: string): (type: QuickLogType) => void {
   const { logs } = useServices();
   const navigation = useAppNavigation();
 
-  async function undoLog(logId: string): Promise<void> {
-    await logs.undoQuickLog(logId);
+  async function undoLog(result: QuickLogResult): Promise<void> {
+    await logs.undoQuickLog(result);
     setNextTargetOffer(null);
     showMessage(t('logs.quick.undone'));
   }
 
   async function logQuickly(type: QuickLogType): Promise<void> {
-    const { logId, isNew } = await logs.logQuickly(waypointId, type);
-    if (isNew) {
+    const result = await logs.logQuickly(waypointId, type);
+    if (result.isNew) {
       notificationAsync(NotificationFeedbackType.Success).catch(reportError);
       showMessage(t(`logs.quick.${type}`), {
         title: t('common.actions.undo'),
-        onPress: () => undoLog(logId).catch(showError),
+        onPress: () => undoLog(result).catch(showError),
       });
     } else {
       showMessage(t('logs.quick.duplicate'), {
         title: t('common.actions.edit'),
-        onPress: () => navigation.push('LogVisit', { waypointId, logId }),
+        onPress: () => navigation.push('LogVisit', { waypointId, logId: result.logId }),
       });
     }
     const nextTarget = await logs.findNextTarget(waypointId, useFilterStore.getState().filter);

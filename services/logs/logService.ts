@@ -39,6 +39,8 @@ export interface QuickLogResult {
 
   /** False when the visit already had this log, which is then left as it is. */
   isNew: boolean;
+  /** The cache's flag before the tap, which an import may have set. */
+  hadDidNotFind: boolean;
 }
 
 export interface LogService extends LogQueue {
@@ -55,7 +57,7 @@ export interface LogService extends LogQueue {
   /** Stores a local draft with no text. */
   logQuickly(waypointId: string, type: Exclude<LogType, 'note'>): Promise<QuickLogResult>;
   /** Deletes a one-tap draft, unless the user has typed a text for it since. */
-  undoQuickLog(logId: string): Promise<void>;
+  undoQuickLog(result: QuickLogResult): Promise<void>;
   findNextTarget(waypointId: string, filter: WaypointFilter): Promise<NextTarget | null>;
   /** Returns what send would do, and changes nothing. */
   previewSend(selection: LogSelection): Promise<SendResult>;
@@ -96,27 +98,33 @@ export function createLogService(context: ServiceContext): LogService {
     async logQuickly(tappedWaypointId, type) {
       const time = createLogTime(new Date());
       const result = await runTransaction(async (transaction) => {
-        const waypointId = (await getLogSubject(transaction, tappedWaypointId)).waypoint.id;
+        const { waypoint } = await getLogSubject(transaction, tappedWaypointId);
+        const { id: waypointId, didNotFind: hadDidNotFind } = waypoint;
         const existingLog = (await listLogsOfWaypoint(transaction, waypointId)).find(
           (log) => log.type === type && (type === 'found' || getLogDay(log) === getLogDay(time)),
         );
-        if (existingLog) return { logId: existingLog.id, isNew: false };
+        if (existingLog) return { logId: existingLog.id, isNew: false, hadDidNotFind };
 
         const id = context.platform.createUuid();
         await transaction.insert(logs).values({ id, waypointId, type, ...time, text: '', status: 'local' });
         await updateWaypointFlags(transaction, waypointId, null, type);
-        return { logId: id, isNew: true };
+        return { logId: id, isNew: true, hadDidNotFind };
       });
       changes.publish('logs', 'waypoints', 'lists');
       return result;
     },
 
-    async undoQuickLog(logId) {
+    async undoQuickLog({ logId, hadDidNotFind }) {
       await runTransaction(async (transaction) => {
-        const isEmpty = (await transaction.$count(logs, and(eq(logs.id, logId), IS_EMPTY_DRAFT))) > 0;
-        if (!isEmpty || (await findUnsavedForm(transaction, logId)))
+        const draft = await transaction
+          .select()
+          .from(logs)
+          .where(and(eq(logs.id, logId), IS_EMPTY_DRAFT))
+          .get();
+        if (!draft || (await findUnsavedForm(transaction, logId)))
           throw new UserFacingError(t('logs.errors.draftWritten'));
         await deleteLogs(transaction, [logId]);
+        if (hadDidNotFind) await updateWaypointFlags(transaction, draft.waypointId, null, 'didNotFind');
       });
       changes.publish('logs', 'waypoints', 'lists');
     },

@@ -58,18 +58,26 @@ describe('one tap', () => {
   });
 
   test('is not undone after the user has started its text', async () => {
-    const { logId } = await services.logs.logQuickly(trailIds[0], 'found');
+    const result = await services.logs.logQuickly(trailIds[0], 'found');
     const form = await services.logForms.open(trailIds[0]);
     await services.logForms.storeUnsaved(form, { ...form.savedValues, text: 'Half a sent' });
 
-    await expect(services.logs.undoQuickLog(logId)).rejects.toThrow('This log has your text now');
+    await expect(services.logs.undoQuickLog(result)).rejects.toThrow('This log has your text now');
+  });
+
+  test('that is undone keeps an imported Did not find mark', async () => {
+    const waypointId = await insertWaypoint(services, { didNotFind: true });
+
+    await services.logs.undoQuickLog(await services.logs.logQuickly(waypointId, 'didNotFind'));
+
+    expect((await findWaypoint(services, 'GC1AAAA')).didNotFind).toBe(true);
   });
 
   test('on Did not find marks the cache until it is undone', async () => {
-    const { logId } = await services.logs.logQuickly(trailIds[0], 'didNotFind');
+    const result = await services.logs.logQuickly(trailIds[0], 'didNotFind');
     expect((await findWaypoint(services, 'GC1T01')).didNotFind).toBe(true);
 
-    await services.logs.undoQuickLog(logId);
+    await services.logs.undoQuickLog(result);
 
     expect((await findWaypoint(services, 'GC1T01')).didNotFind).toBe(false);
   });
