@@ -54,12 +54,8 @@ function matchLists(listIds: string[]): SQL | undefined {
 }
 
 /** A child is shown with its parent, unless the filter asks for its type image or one of its lists. */
-function matchVisibility({ typeImages, listIds }: WaypointFilter): SQL {
-  const includesChildren = typeImages.length > 0 || listIds.length > 0;
-  return matchAll(
-    includesChildren ? undefined : isNull(waypoints.parentId),
-    listIds.includes('ignored') ? undefined : isNotIgnored(),
-  );
+function includesChildren({ typeImages, listIds }: WaypointFilter): boolean {
+  return typeImages.length > 0 || listIds.length > 0;
 }
 
 /**
@@ -69,7 +65,7 @@ function matchVisibility({ typeImages, listIds }: WaypointFilter): SQL {
 export async function buildFilterCondition(context: ServiceContext, filter: WaypointFilter): Promise<SQL> {
   // SQLite tests the terms in this order, so the cheap ones come first.
   return matchAll(
-    matchVisibility(filter),
+    includesChildren(filter) ? undefined : isNull(waypoints.parentId),
     matchValues(waypoints.type, filter.types),
     matchValues(waypoints.typeImage, filter.typeImages),
     matchValues(waypoints.pin, filter.pins),
@@ -85,6 +81,7 @@ export async function buildFilterCondition(context: ServiceContext, filter: Wayp
     ...filter.attributeKeys.map(hasAttribute),
     ...filter.excludedAttributeKeys.map((key) => not(hasAttribute(key))),
     matchLists(filter.listIds),
+    filter.listIds.includes('ignored') ? undefined : isNotIgnored(),
     filter.area ? await buildAreaCondition(context, filter.area) : undefined,
   );
 }
