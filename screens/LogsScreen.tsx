@@ -31,6 +31,7 @@ export function LogsScreen(): ReactElement {
   const { pending = 0, failed = 0, local = 0, sent = 0 } = useLogCounts() ?? {};
   const counts = { toSend: pending + failed, sent, local };
   const logIds = selection.selectedIds;
+  const hasRows = !!query.data?.entries.length;
   const isUnsent = group !== 'sent';
 
   function showGroup(newGroup: LogGroup): void {
@@ -49,7 +50,7 @@ export function LogsScreen(): ReactElement {
   function getMenuItems(): MenuItems {
     if (!logIds) {
       return [
-        counts[group] > 0 && { title: t('logs.actions.select'), icon: 'checklist', onPress: selection.start },
+        hasRows && { title: t('logs.actions.select'), icon: 'checklist', onPress: selection.start },
         { title: t('logs.templates.title'), icon: 'bolt', onPress: () => navigation.push('LogTemplates') },
         {
           title: t('logs.actions.accounts'),
@@ -128,9 +129,9 @@ export function LogsScreen(): ReactElement {
       title={logIds ? t('logs.selectedCount', { count: logIds.length }) : t('logs.title')}
       isForm={!!logIds}
       onBack={logIds ? selection.stop : undefined}
-      isGrouped={counts[group] > 0}
+      isGrouped={hasRows}
       menuItems={getMenuItems()}
-      footer={isUnsent && counts[group] > 0 && renderFooter()}
+      footer={isUnsent && hasRows && renderFooter()}
     >
       <View style={styles.groups}>
         <SegmentedControl

@@ -2,8 +2,8 @@ import { type ReactElement, useState } from 'react';
 
 import { CodeStep } from '../components/account/CodeStep';
 import { EmailStep } from '../components/account/EmailStep';
-import type { SentCode } from '../hooks/sources/useCodeRequest';
 import { useAccounts } from '../hooks/sources/useAccounts';
+import type { SentCode } from '../hooks/sources/useCodeRequest';
 
 export function SignInScreen(): ReactElement {
   const expiredEmail = useAccounts().data?.session?.email;
