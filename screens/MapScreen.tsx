@@ -131,7 +131,7 @@ export function MapScreen({ route }: ScreenProps<'Map'>): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colours }) => ({
-  screen: { flex: 1, backgroundColor: colours.surfaceSubtle, overflow: 'hidden' },
+  screen: { flex: 1, backgroundColor: colours.background, overflow: 'hidden' },
   controls: { position: 'absolute', bottom: 0, justifyContent: 'space-between', pointerEvents: 'box-none' },
   topControls: { flexShrink: 1, gap: spacing.sm, pointerEvents: 'box-none' },
   searchResults: { paddingHorizontal: spacing.lg },

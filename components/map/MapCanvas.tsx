@@ -62,7 +62,7 @@ export function MapCanvas({
       <MapView
         ref={mapRef}
         mapStyle={
-          styleUrl ? { url: styleUrl } : { json: buildStyleJson(tileServer, theme.colours.surfaceSubtle) }
+          styleUrl ? { url: styleUrl } : { json: buildStyleJson(tileServer, theme.colours.background) }
         }
         initialCamera={camera.getCamera()}
         images={PIN_IMAGES}

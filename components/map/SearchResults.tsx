@@ -55,12 +55,12 @@ export function SearchResults({ search }: SearchResultsProps): ReactElement | nu
             subtitle={t('map.search.noMatchesHint')}
           />
         )}
-        {matches.map((waypoint) => (
-          <WaypointRow key={waypoint.id} waypoint={waypoint} onPress={search.showWaypoint} />
-        ))}
         {matches.length > 1 && (
           <Row icon="zoom-out-map" title={t('map.search.showAll')} onPress={search.submit} />
         )}
+        {matches.map((waypoint) => (
+          <WaypointRow key={waypoint.id} waypoint={waypoint} onPress={search.showWaypoint} />
+        ))}
       </DividedList>
     </MapCard>
   );
