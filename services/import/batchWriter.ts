@@ -8,7 +8,7 @@ import type { ChangeReport } from './changeReport';
 import type { FailedRecord, GpxPart } from './gpx/readGpx';
 import { mergeWaypoints } from './mergeWaypoints';
 
-/** A batch ends at either size. Screens' queries wait for its transaction, so it must stay short. */
+/** A batch ends at BATCH_RECORD_COUNT or BATCH_BYTES. Screens' queries wait for its transaction, so it must stay short. */
 const BATCH_RECORD_COUNT = 250;
 /** One chunk of small records can overfill a batch. */
 const MAX_BATCH_RECORD_COUNT = 300;
@@ -38,6 +38,7 @@ export function createBatchWriter(context: ServiceContext, options: BatchWriterO
   const { job, report, totalByteCount, listId } = options;
   const counts = { added: 0, updated: 0, failed: 0, childCount: 0 };
   const boundsTracker = createBoundsTracker();
+  const childBoundsTracker = createBoundsTracker();
   const pendingWaypoints: ImportedWaypoint[] = [];
   const pendingFailures: FailedRecord[] = [];
   let listedAt: Date | null = null;
@@ -71,6 +72,7 @@ export function createBatchWriter(context: ServiceContext, options: BatchWriterO
     counts.updated += result.updated;
     counts.childCount += result.childCount;
     boundsTracker.add(result.positions);
+    childBoundsTracker.add(result.childPositions);
     hasUnpublishedChanges = true;
   }
 
@@ -107,7 +109,9 @@ export function createBatchWriter(context: ServiceContext, options: BatchWriterO
 
     async finish() {
       publishChanges();
-      await job.reportProgress({ ...counts, progress: getProgress(), bounds: boundsTracker.getBounds() });
+      // The map hides children, so a distant stage must not widen the view.
+      const bounds = boundsTracker.getBounds() ?? childBoundsTracker.getBounds();
+      await job.reportProgress({ ...counts, progress: getProgress(), bounds });
     },
   };
 }

@@ -1,4 +1,4 @@
-const TIME_SLICE_MS = 16;
+const TIME_SLICE_MS = 24;
 
 let sliceStartTime = 0;
 

@@ -272,3 +272,9 @@ test.each([
   );
   expect(job.bounds).toEqual({ south: 1, north: 2, ...bounds });
 });
+
+test("a distant child does not widen the job's bounds", async () => {
+  const child = formatChild({ code: 'S11', name: 'Stage', lat: 60, lon: 9, type: 'Virtual Stage' });
+  const job = await importRecords(services, [formatRecord('GC1'), child]);
+  expect(job.bounds).toEqual({ south: 52, north: 52, west: 4, east: 4 });
+});

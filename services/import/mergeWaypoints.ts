@@ -28,8 +28,9 @@ export interface MergeResult {
   waypointIds: string[];
   cacheIds: string[];
   changes: CacheChange[];
-  /** The displayed positions of the merged records. */
+  /** The displayed positions of the caches and plain waypoints. */
   positions: Coordinates[];
+  childPositions: Coordinates[];
 }
 
 export interface MergeOptions {
@@ -44,6 +45,12 @@ function createIdGenerator(now: Date, uuid: string): () => string {
   const prefix = now.getTime().toString(36) + uuid.slice(-8);
   let count = 0;
   return () => prefix + (count++).toString(36).padStart(3, '0');
+}
+
+function getPositions(drafts: Draft[]): Coordinates[] {
+  return drafts.flatMap(
+    ({ row }) => toCoordinates(row.correctedLat ?? row.lat, row.correctedLon ?? row.lon) ?? [],
+  );
 }
 
 function attachChild(child: Draft, parent: Draft, times: MergeTimes): void {
@@ -116,9 +123,8 @@ async function mergeRecords(
     waypointIds: topLevelDrafts.map(({ row }) => row.id),
     cacheIds: caches.map(({ row }) => row.id),
     changes: caches.flatMap(getCacheChanges),
-    positions: [...mergedDrafts].flatMap(
-      ({ row }) => toCoordinates(row.correctedLat ?? row.lat, row.correctedLon ?? row.lon) ?? [],
-    ),
+    positions: getPositions(topLevelDrafts),
+    childPositions: getPositions([...mergedDrafts].slice(topLevelDrafts.length)),
   };
 }
 
