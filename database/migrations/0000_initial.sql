@@ -181,6 +181,7 @@ CREATE TABLE `overlay_styles` (
 CREATE TABLE `overlays` (
 	`id` text PRIMARY KEY NOT NULL,
 	`file_id` text,
+	`file_has_waypoints` integer DEFAULT false NOT NULL,
 	`point_count` integer DEFAULT 0 NOT NULL,
 	`line_count` integer DEFAULT 0 NOT NULL,
 	`polygon_count` integer DEFAULT 0 NOT NULL,
@@ -271,6 +272,7 @@ CREATE INDEX `waypoints_code` ON `waypoints` (`code`);--> statement-breakpoint
 CREATE INDEX `waypoints_parent` ON `waypoints` (`parent_id`) WHERE parent_id is not null;--> statement-breakpoint
 CREATE INDEX `waypoints_parent_code` ON `waypoints` (`parent_code`) WHERE parent_code is not null;--> statement-breakpoint
 CREATE INDEX `waypoints_ignored` ON `waypoints` (`id`) WHERE ignored = 1;--> statement-breakpoint
+CREATE INDEX `waypoints_found_caches` ON `waypoints` (`kind`) WHERE found = 1 and kind = 'cache';--> statement-breakpoint
 CREATE INDEX `waypoints_position` ON `waypoints` (`display_lat`,`display_lon`);--> statement-breakpoint
 CREATE INDEX `waypoints_name` ON `waypoints` (`sort_name`,`id`);--> statement-breakpoint
 CREATE INDEX `waypoints_map` ON `waypoints` (`quadkey`,`display_lat`,`display_lon`,`parent_id`,`id`,`ignored`,`found`,`type`,`type_image`,`pin`,`size`,`status`,`source_id`,`difficulty`,`terrain`,`corrected_lat`,`recent_logs`,`attribute_keys`,`search_text`);
