@@ -11,6 +11,7 @@ import type { WaypointDetail } from '../../services/detail/detailService';
 import { getDisplayName } from '../../services/waypoints/derivedColumns';
 import { spacing } from '../../style/theme';
 import { ChildFormulaSection } from '../formula/ChildFormulaSection';
+import { FormulaWarningBadge } from '../formula/FormulaWarningBadge';
 import { Divider } from '../ui/Divider';
 import { Row } from '../ui/Row';
 import { SegmentedControl } from '../ui/SegmentedControl';
@@ -108,6 +109,7 @@ export function WaypointDetailView({
           <DetailStats waypoint={waypoint} />
         )}
         <CoordinatesBlock waypoint={waypoint} onEdit={editCoordinates} />
+        {parent && formula !== null && <FormulaWarningBadge cache={parent} formula={formula} />}
         <DetailActions detail={detail} onSetTarget={showTarget} onDeleted={onClose} />
         <SegmentedControl
           label={t('detail.tabs.label')}

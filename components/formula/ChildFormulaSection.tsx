@@ -4,14 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Waypoint } from '../../database/schema/waypoints';
 import { useCorrection } from '../../hooks/formula/useCorrection';
-import { useVariableScopes } from '../../hooks/formula/useVariables';
+import { useFormulaResult, useVariableScopes } from '../../hooks/formula/useVariables';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { evaluateFormula } from '../../services/formulas/evaluateFormula';
 import { splitFormulaLines } from '../../services/formulas/parseFormula';
-import { resolveValues } from '../../services/formulas/variableScopes';
 import { getDisplayCoordinates } from '../../services/waypoints/derivedColumns';
 import { spacing } from '../../style/theme';
-import { toCoordinates } from '../../utils/coordinates';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { QueryState } from '../ui/QueryState';
@@ -32,10 +29,7 @@ export function ChildFormulaSection({ cache, child, formula }: ChildFormulaSecti
   const navigation = useAppNavigation();
   const correctCache = useCorrection(cache);
   const scopesQuery = useVariableScopes(cache.id);
-  const result =
-    formula === null || !scopesQuery.data
-      ? null
-      : evaluateFormula(formula, resolveValues(scopesQuery.data), toCoordinates(cache.lat, cache.lon));
+  const result = useFormulaResult(cache, formula);
   const coordinates = formula === null ? getDisplayCoordinates(child) : result?.coordinates;
 
   return (

@@ -5,12 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import type { Waypoint } from '../../database/schema/waypoints';
 import { useCorrection } from '../../hooks/formula/useCorrection';
 import { useFormulaForm } from '../../hooks/formula/useFormulaForm';
-import { useVariableScopes } from '../../hooks/formula/useVariables';
+import { useFormulaResult, useVariableScopes } from '../../hooks/formula/useVariables';
 import { useTarget } from '../../hooks/map/useTarget';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { WaypointDetail } from '../../services/detail/detailService';
-import { evaluateFormula } from '../../services/formulas/evaluateFormula';
-import { resolveValues } from '../../services/formulas/variableScopes';
 import { spacing, typography } from '../../style/theme';
 import { formatCoordinates, toCoordinates } from '../../utils/coordinates';
 import { TypeImageField } from '../detail/TypeImageField';
@@ -41,9 +39,7 @@ export function FormulaEditForm({ cache, child }: FormulaEditFormProps): ReactEl
   const { formula, name, typeImage } = form.values;
   const cacheCoordinates = toCoordinates(cache.lat, cache.lon);
   const isBlank = formula.trim() === '';
-  const result = isBlank
-    ? null
-    : evaluateFormula(formula, resolveValues(scopesQuery.data ?? []), cacheCoordinates);
+  const result = useFormulaResult(cache, isBlank ? null : formula);
   const coordinates = result?.coordinates;
 
   function targetResult(waypointId: string): void {

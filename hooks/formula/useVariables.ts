@@ -1,7 +1,15 @@
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
+import type { Waypoint } from '../../database/schema/waypoints';
+import { evaluateFormula, type FormulaResult } from '../../services/formulas/evaluateFormula';
 import type { ListVariables } from '../../services/formulas/formulaService';
-import { replaceValue, type VariableOwner, type VariableScope } from '../../services/formulas/variableScopes';
+import {
+  replaceValue,
+  resolveValues,
+  type VariableOwner,
+  type VariableScope,
+} from '../../services/formulas/variableScopes';
+import { toCoordinates } from '../../utils/coordinates';
 import { type AutosavedText, useAutosavedText } from '../detail/useAutosavedText';
 import { useServiceQuery } from '../useServiceQuery';
 
@@ -13,6 +21,13 @@ export function useVariableScopes(cacheId: string): UseQueryResult<VariableScope
     topics: ['variables', 'lists'],
     load: ({ formulas }) => formulas.getScopes(cacheId),
   });
+}
+
+/** Returns null when formula is null, and until the variables have loaded. */
+export function useFormulaResult(cache: Waypoint, formula: string | null): FormulaResult | null {
+  const scopes = useVariableScopes(cache.id).data;
+  if (formula === null || !scopes) return null;
+  return evaluateFormula(formula, resolveValues(scopes), toCoordinates(cache.lat, cache.lon));
 }
 
 export function useListVariables(listId: string): UseQueryResult<ListVariables | null> {

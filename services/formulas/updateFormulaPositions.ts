@@ -1,4 +1,4 @@
-import { eq, type SQL } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
 import type { Database } from '../../database/connection';
@@ -32,9 +32,10 @@ export async function readFormulas(database: Database, condition?: SQL): Promise
       lon: caches.lon,
     })
     .from(waypointFormulas)
-    .innerJoin(waypoints, eq(waypoints.id, waypointFormulas.waypointId))
-    .innerJoin(caches, eq(caches.id, waypoints.parentId))
-    .where(condition);
+    // A cross join fixes the join order. Left to itself, SQLite scans every child waypoint.
+    .crossJoin(waypoints)
+    .crossJoin(caches)
+    .where(and(eq(waypoints.id, waypointFormulas.waypointId), eq(caches.id, waypoints.parentId), condition));
   return rows.map(({ lat, lon, ...row }) => ({ ...row, cacheCoordinates: toCoordinates(lat, lon) }));
 }
 

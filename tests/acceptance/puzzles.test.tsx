@@ -135,6 +135,18 @@ test('a result with two decimals is flagged and not padded', async () => {
   expect(screen.getByText(/don’t have three decimals/)).toBeOnTheScreen();
 });
 
+test('the detail of a flagged formula waypoint says so beside its coordinates', async () => {
+  const services = await renderApp();
+  await importCaches(services, [createCache('GC1MULT', 'Three Bridges')]);
+  const parentId = await findWaypointId(services, 'GC1MULT');
+  const formula = 'N 52 22.(5*5) E 004 53.400';
+  await act(() => services.formulas.save({ parentId, name: 'Final', typeImage: 'final', formula }));
+
+  await openDetail(services, 'GC1MULT-U1');
+
+  expect(await screen.findByText('Doubtful result: check your values')).toBeOnTheScreen();
+});
+
 test('a projection from a cache becomes its child', async () => {
   const services = await renderApp();
   await importCaches(services, [createCache('GC1MULT', 'Three Bridges')]);
