@@ -13,3 +13,6 @@ export const SORT_ORIGIN_TOLERANCE_M = 50;
 
 /** A row costs several times more through an index than in a table scan, so a page tries no larger index range. */
 export const MAX_RANGE_ROW_COUNT = 6000;
+
+/** Holds the indexes of 100,000 caches and their children. SQLite allocates only the pages that it reads. */
+export const BULK_PAGE_CACHE_KB = 64_000;

@@ -70,7 +70,16 @@ test('the preview counts the data of the waypoint and of its children', async ()
   expect(await services.waypoints.previewDeletion({ filter: EMPTY_FILTER })).toEqual({
     waypointIds: [waypointId],
     name: 'Three Bridges',
-    lossCounts: { unsentLogs: 3, notes: 2, solved: 1, ownChildren: 1, formulas: 1, variables: 1, found: 1 },
+    lossCounts: {
+      unsentLogs: 3,
+      notes: 2,
+      solved: 1,
+      ownWaypoints: 0,
+      ownChildren: 1,
+      formulas: 1,
+      variables: 1,
+      found: 1,
+    },
   });
 });
 
@@ -81,7 +90,7 @@ test('the preview does not count the data of other waypoints', async () => {
 
   const { lossCounts } = await services.waypoints.previewDeletion({ waypointIds: [waypointId] });
 
-  expect(Object.values(lossCounts)).toEqual([0, 0, 0, 0, 0, 0, 0]);
+  expect(Object.values(lossCounts)).toEqual([0, 0, 0, 0, 0, 0, 0, 0]);
 });
 
 test('the preview counts a log that was typed and not saved as unsent', async () => {
@@ -94,6 +103,34 @@ test('the preview counts a log that was typed and not saved as unsent', async ()
   const { lossCounts } = await services.waypoints.previewDeletion({ waypointIds: [waypointId] });
 
   expect(lossCounts.unsentLogs).toBe(1);
+});
+
+test('the preview counts the edit of a sent log as unsent', async () => {
+  const services = await createTestServices();
+  const waypointId = await insertWaypoint(services, {});
+  const log = {
+    id: 'edited',
+    waypointId,
+    type: 'note',
+    date: new Date(),
+    utcOffsetMinutes: 0,
+    text: 'Muddy',
+  };
+  await services.context.database.insert(logs).values({ ...log, status: 'sent', hasUnsentEdit: true });
+
+  const { lossCounts } = await services.waypoints.previewDeletion({ waypointIds: [waypointId] });
+
+  expect(lossCounts.unsentLogs).toBe(1);
+});
+
+test('the preview counts the selected waypoints that the user created', async () => {
+  const services = await createTestServices();
+  await insertWaypoint(services, {});
+  await insertWaypoint(services, { kind: 'plain', isUserCreated: true });
+
+  const { lossCounts } = await services.waypoints.previewDeletion({ filter: EMPTY_FILTER });
+
+  expect(lossCounts.ownWaypoints).toBe(1);
 });
 
 test('an empty selection has no preview', async () => {

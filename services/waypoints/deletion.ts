@@ -6,6 +6,7 @@ import { logs, unsavedLogForms } from '../../database/schema/logs';
 import { waypoints } from '../../database/schema/waypoints';
 import type { WaypointSelection } from '../../types/filter';
 import type { ServiceContext } from '../ServiceContext';
+import { runBulkStatement } from './bulkStatement';
 import { isInIdSet, matchAll, matchAny } from './conditions';
 import { getDisplayName } from './derivedColumns';
 import { buildSelectionCondition, getSelectedIds } from './selection';
@@ -15,6 +16,7 @@ export const LOSS_KINDS = [
   'unsentLogs',
   'notes',
   'solved',
+  'ownWaypoints',
   'ownChildren',
   'formulas',
   'variables',
@@ -45,7 +47,10 @@ export async function previewDeletion(
   const isSelected = isInIdSet(waypoints.id, waypointIds);
   const unsentLogCount = database.$count(
     logs,
-    matchAll(eq(logs.waypointId, waypoints.id), ne(logs.status, 'sent')),
+    matchAll(
+      eq(logs.waypointId, waypoints.id),
+      matchAny(ne(logs.status, 'sent'), eq(logs.hasUnsentEdit, true)),
+    ),
   );
   // The literal lets SQLite use the partial index of notes, which keeps descriptions unread.
   const idsWithNote = database
@@ -62,6 +67,7 @@ export async function previewDeletion(
       unsentLogs: sumRows(sql`${unsentLogCount} + (${inArray(waypoints.id, idsWithUnsavedLog)})`),
       notes: sumRows(inArray(waypoints.id, idsWithNote)),
       solved: sumRows(isNotNull(waypoints.correctedLat)),
+      ownWaypoints: sumRows(matchAll(eq(waypoints.isUserCreated, true), isSelected)),
       ownChildren: sumRows(matchAll(eq(waypoints.isUserCreated, true), not(isSelected))),
       formulas: sumRows(inArray(waypoints.id, idsWithFormula)),
       variables: sumRows(inArray(waypoints.id, idsWithVariable)),
@@ -79,6 +85,7 @@ export async function previewDeletion(
 
 /** Foreign keys cascade to children, details, logs, formulas, variables, memberships and the target. */
 export async function deleteWaypoints(context: ServiceContext, selection: WaypointSelection): Promise<void> {
-  await context.database.delete(waypoints).where(await buildSelectionCondition(context, selection));
+  const condition = await buildSelectionCondition(context, selection);
+  await runBulkStatement(context, context.database.delete(waypoints).where(condition));
   context.changes.publish('waypoints', 'lists', 'logs', 'variables', 'target');
 }

@@ -1,23 +1,16 @@
-import type { Waypoint } from '../../database/schema/waypoints';
 import type { WaypointFilter, WaypointSelection } from '../../types/filter';
-import type { BoundingBox, Coordinates } from '../../types/geo';
+import type { BoundingBox } from '../../types/geo';
 import type { Pin } from '../../types/waypoint';
 import type { ServiceContext } from '../ServiceContext';
 import { deleteWaypoints, type DeletionPreview, previewDeletion } from './deletion';
 import { createFilterService, type FilterService } from './filterService';
 import { type PinAssignment, restorePins, setPins } from './pins';
-import { countWaypoints, getSelectedIds } from './selection';
-import { findNearestWaypoint, getWaypointPage, type PageRequest, type WaypointPage } from './waypointPage';
+import { countWaypoints } from './selection';
+import { getWaypointPage, type PageRequest, type WaypointPage } from './waypointPage';
 
 export interface WaypointService {
   getPage(request: PageRequest): Promise<WaypointPage>;
   count(filter: WaypointFilter, bounds?: BoundingBox | null): Promise<number>;
-  findNearest(
-    filter: WaypointFilter,
-    origin: Coordinates,
-    excludedIds?: readonly string[],
-  ): Promise<Waypoint | null>;
-  getSelectedIds(selection: WaypointSelection): Promise<string[]>;
   setPin(waypointId: string, pin: Pin): Promise<void>;
   setPins(selection: WaypointSelection, pin: Pin): Promise<PinAssignment[]>;
   restorePins(assignments: PinAssignment[]): Promise<void>;
@@ -35,8 +28,6 @@ export function createWaypointServices(context: ServiceContext): WaypointService
     waypoints: {
       getPage: (request) => getWaypointPage(context, request),
       count: (filter, bounds) => countWaypoints(context, filter, bounds),
-      findNearest: (filter, origin, excludedIds) => findNearestWaypoint(context, filter, origin, excludedIds),
-      getSelectedIds: (selection) => getSelectedIds(context, selection),
       async setPin(waypointId, pin) {
         await setPins(context, { waypointIds: [waypointId] }, pin);
       },

@@ -4,12 +4,21 @@ import { waypoints } from '../../database/schema/waypoints';
 import type { WaypointSelection } from '../../types/filter';
 import { type Pin, PINS } from '../../types/waypoint';
 import type { ServiceContext } from '../ServiceContext';
+import { runBulkStatement } from './bulkStatement';
 import { isInIdSet, matchAll } from './conditions';
 import { buildSelectionCondition } from './selection';
 
-export interface PinAssignment {
-  id: string;
-  pin: Pin;
+export type PinAssignment = [waypointId: string, pin: Pin];
+
+function writePin(context: ServiceContext, assignments: PinAssignment[], pin: Pin): Promise<void> {
+  const waypointIds = assignments.map((assignment) => assignment[0]);
+  return runBulkStatement(
+    context,
+    context.database
+      .update(waypoints)
+      .set({ pin, updatedAt: new Date() })
+      .where(isInIdSet(waypoints.id, waypointIds)),
+  );
 }
 
 /** Returns the previous pins of the waypoints that changed, for restorePins. */
@@ -18,28 +27,20 @@ export async function setPins(
   selection: WaypointSelection,
   pin: Pin,
 ): Promise<PinAssignment[]> {
-  const condition = matchAll(ne(waypoints.pin, pin), await buildSelectionCondition(context, selection));
-  const previousPins = await context.runTransaction(async (transaction) => {
-    const rows = await transaction
-      .select({ id: waypoints.id, pin: waypoints.pin })
-      .from(waypoints)
-      .where(condition);
-    await transaction.update(waypoints).set({ pin, updatedAt: new Date() }).where(condition);
-    return rows;
-  });
+  const previousPins = (await context.database
+    .select({ id: waypoints.id, pin: waypoints.pin })
+    .from(waypoints)
+    .where(matchAll(ne(waypoints.pin, pin), await buildSelectionCondition(context, selection)))
+    .values()) as PinAssignment[];
+  await writePin(context, previousPins, pin);
   context.changes.publish('waypoints');
   return previousPins;
 }
 
 export async function restorePins(context: ServiceContext, assignments: PinAssignment[]): Promise<void> {
-  await context.runTransaction(async (transaction) => {
-    for (const pin of PINS) {
-      const ids = assignments.filter((assignment) => assignment.pin === pin).map(({ id }) => id);
-      await transaction
-        .update(waypoints)
-        .set({ pin, updatedAt: new Date() })
-        .where(isInIdSet(waypoints.id, ids));
-    }
-  });
+  for (const pin of PINS) {
+    const pinAssignments = assignments.filter((assignment) => assignment[1] === pin);
+    await writePin(context, pinAssignments, pin);
+  }
   context.changes.publish('waypoints');
 }

@@ -6,6 +6,7 @@ import type { BoundingBox } from '../../types/geo';
 import type { ServiceContext } from '../ServiceContext';
 import { buildBoundsCondition, isInIdSet, matchAll } from './conditions';
 import { buildFilterCondition } from './filterCondition';
+import { readIds } from './waypointRows';
 
 /** Call outside a transaction, as buildFilterCondition requires. */
 export async function buildSelectionCondition(
@@ -24,8 +25,7 @@ export async function getSelectedIds(
   selection: WaypointSelection,
 ): Promise<string[]> {
   const condition = await buildSelectionCondition(context, selection);
-  const rows = await context.database.select({ id: waypoints.id }).from(waypoints).where(condition);
-  return rows.map((row) => row.id);
+  return readIds(context.database.select({ id: waypoints.id }).from(waypoints).where(condition));
 }
 
 export async function countWaypoints(

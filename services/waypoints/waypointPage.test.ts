@@ -7,6 +7,7 @@ import { EMPTY_FILTER, WAYPOINT_SORTS } from '../../types/filter';
 import { getDestination, getDistanceM } from '../../utils/geodesy';
 import { InvalidCursorError } from './cursor';
 import { computeDerivedColumns } from './derivedColumns';
+import { findNearestWaypoint } from './waypointPage';
 
 // With a small limit, a few rows exercise both the index ranges and the table scan.
 jest.mock('../../config/waypointLimits', () => ({
@@ -200,7 +201,7 @@ test('findNearest skips excluded ids', async () => {
   await insertWaypoint(services, { name: 'Next', lat: 52.4 });
   await insertWaypoint(services, { name: 'Far', lat: 53 });
 
-  expect(await services.waypoints.findNearest(EMPTY_FILTER, ORIGIN, [nearestId])).toMatchObject({
+  expect(await findNearestWaypoint(services.context, EMPTY_FILTER, ORIGIN, [nearestId])).toMatchObject({
     name: 'Next',
   });
 });
@@ -209,5 +210,5 @@ test('findNearest never returns a waypoint without coordinates', async () => {
   const services = await createTestServices();
   await insertWaypoint(services, { lat: null, lon: null });
 
-  expect(await services.waypoints.findNearest(EMPTY_FILTER, ORIGIN)).toBeNull();
+  expect(await findNearestWaypoint(services.context, EMPTY_FILTER, ORIGIN)).toBeNull();
 });

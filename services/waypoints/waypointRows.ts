@@ -20,3 +20,8 @@ export function parseWaypoint(values: SqlValue[]): Waypoint {
   });
   return waypoint as Waypoint;
 }
+
+/** Runs a query whose only column is a waypoint id. */
+export async function readIds(query: { values(): Promise<unknown> }): Promise<string[]> {
+  return ((await query.values()) as [string][]).flat();
+}

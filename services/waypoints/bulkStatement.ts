@@ -1,0 +1,23 @@
+import type { Query } from 'drizzle-orm';
+
+import { BULK_PAGE_CACHE_KB } from '../../config/waypointLimits';
+import type { SqlValue } from '../../types/sql';
+import type { ServiceContext } from '../ServiceContext';
+
+/**
+ * Runs a write that can touch every waypoint. It visits the indexes in random order, so with the usual page
+ * cache it would write each of their pages to disk many times. It runs outside a transaction, because
+ * there SQLite would keep a copy of every changed page in memory.
+ */
+export function runBulkStatement(context: ServiceContext, statement: { toSQL(): Query }): Promise<void> {
+  const { sql, params } = statement.toSQL();
+  return context.runExclusive(async (driver) => {
+    const [cacheSizeRow] = await driver.execute('PRAGMA cache_size');
+    await driver.executeScript(`PRAGMA cache_size = -${BULK_PAGE_CACHE_KB}`);
+    try {
+      await driver.execute(sql, params as SqlValue[]);
+    } finally {
+      await driver.executeScript(`PRAGMA cache_size = ${cacheSizeRow?.[0]}`);
+    }
+  });
+}
