@@ -137,6 +137,18 @@ test('removing from Found clears the found flag', async () => {
   expect(await findWaypoint(services, 'GC1AAAA')).toMatchObject({ found: false });
 });
 
+test('deleting the Found log clears the flag after a removal from Found was undone', async () => {
+  const services = await createTestServices();
+  const waypointId = await insertWaypoint(services, { code: 'GC1AAAA' });
+  const { logId } = await services.logs.logQuickly(waypointId, 'found');
+  const waypointIds = await services.lists.removeMembers('found', { waypointIds: [waypointId] });
+  await services.lists.addMembers('found', { waypointIds });
+
+  await services.logs.remove([logId]);
+
+  expect(await findWaypoint(services, 'GC1AAAA')).toMatchObject({ found: false });
+});
+
 test.each(['found', 'highlighted'])('adding to %s returns only the new members', async (listId) => {
   const services = await createTestServices();
   const memberId = await insertWaypoint(services, {});

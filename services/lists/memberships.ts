@@ -5,42 +5,40 @@ import { listMemberships, userLists } from '../../database/schema/lists';
 import { waypoints } from '../../database/schema/waypoints';
 import { FLAG_LIST_IDS, type FlagListId, isFlagListId } from '../../types/list';
 import { hasListFlag, isInIdSet, matchAll } from '../waypoints/conditions';
+import { readIds } from '../waypoints/waypointRows';
 
 // These functions accept a transaction, so the caller publishes 'lists' and 'waypoints'.
 // Those that write return the ids of the waypoints whose membership changed.
 
-async function setFlag(
-  database: Database,
-  listId: FlagListId,
-  condition: SQL,
-  isSet: boolean,
-): Promise<string[]> {
-  const flags = listId === 'found' ? { found: isSet, isFoundByLog: false } : { ignored: isSet };
-  const rows = await database
-    .update(waypoints)
-    .set({ ...flags, updatedAt: new Date() })
-    .where(matchAll(hasListFlag(listId, !isSet), condition))
-    .returning({ id: waypoints.id });
-  return rows.map((row) => row.id);
+function setFlag(database: Database, listId: FlagListId, condition: SQL, isSet: boolean): Promise<string[]> {
+  // isFoundByLog stays, so that after Undo, deleting the Found log still clears the flag.
+  return readIds(
+    database
+      .update(waypoints)
+      .set({ [listId]: isSet, updatedAt: new Date() })
+      .where(matchAll(hasListFlag(listId, !isSet), condition))
+      .returning({ id: waypoints.id }),
+  );
 }
 
 /** Adds the waypoints that satisfy condition. Adds none when the list no longer exists. */
-export async function addMembersWhere(database: Database, listId: string, condition: SQL): Promise<string[]> {
+export function addMembersWhere(database: Database, listId: string, condition: SQL): Promise<string[]> {
   if (isFlagListId(listId)) return setFlag(database, listId, condition, true);
-  const rows = await database
-    .insert(listMemberships)
-    .select(
-      database
-        .select({ listId: userLists.id, waypointId: waypoints.id })
-        .from(userLists)
-        .crossJoin(waypoints)
-        .where(matchAll(eq(userLists.id, listId), condition))
-        // Inserts in key order touch each page of the indexes once.
-        .orderBy(waypoints.id),
-    )
-    .onConflictDoNothing()
-    .returning({ id: listMemberships.waypointId });
-  return rows.map((row) => row.id);
+  return readIds(
+    database
+      .insert(listMemberships)
+      .select(
+        database
+          .select({ listId: userLists.id, waypointId: waypoints.id })
+          .from(userLists)
+          .crossJoin(waypoints)
+          .where(matchAll(eq(userLists.id, listId), condition))
+          // Inserts in key order touch each page of the indexes once.
+          .orderBy(waypoints.id),
+      )
+      .onConflictDoNothing()
+      .returning({ id: listMemberships.waypointId }),
+  );
 }
 
 export function addMembers(
@@ -51,18 +49,15 @@ export function addMembers(
   return addMembersWhere(database, listId, isInIdSet(waypoints.id, waypointIds));
 }
 
-export async function removeMembersWhere(
-  database: Database,
-  listId: string,
-  condition: SQL,
-): Promise<string[]> {
+export function removeMembersWhere(database: Database, listId: string, condition: SQL): Promise<string[]> {
   if (isFlagListId(listId)) return setFlag(database, listId, condition, false);
   const matchingIds = database.select({ id: waypoints.id }).from(waypoints).where(condition);
-  const rows = await database
-    .delete(listMemberships)
-    .where(matchAll(eq(listMemberships.listId, listId), inArray(listMemberships.waypointId, matchingIds)))
-    .returning({ id: listMemberships.waypointId });
-  return rows.map((row) => row.id);
+  return readIds(
+    database
+      .delete(listMemberships)
+      .where(matchAll(eq(listMemberships.listId, listId), inArray(listMemberships.waypointId, matchingIds)))
+      .returning({ id: listMemberships.waypointId }),
+  );
 }
 
 /** Maps each of waypointIds that is in a list to the ids of its lists, the system lists included. */
