@@ -46,6 +46,7 @@ test.each([
   ['content://documents/document/primary%3ADownload%2FM%C3%BChle.kmz', 'Mühle.kmz'],
   ['content://documents/document/primary%3Aharz.zip?account=1', 'harz.zip'],
   ['file:///Download/100% found.gpx', '100% found.gpx'],
+  ['file:///Download/100%fact.gpx', '100%fact.gpx'],
   ['content://media/external/downloads/1042', 'Shared file 9 Jan 2027 08:05:03'],
 ])('the incoming file %s is named %s', (url, name) => {
   expect(toIncomingFile(url, new Date(2027, 0, 9, 8, 5, 3))).toEqual({ uri: url, name });
