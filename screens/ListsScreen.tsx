@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { getListSymbol } from '../components/list/listSymbols';
 import { OwnListRow } from '../components/list/OwnListRow';
 import { ReorderRow } from '../components/list/ReorderRow';
-import { useCreationMenuItems } from '../components/list/useCreationMenuItems';
+import { useCreationMenuItems } from '../hooks/waypoints/useCreationMenuItems';
 import { Button } from '../components/ui/Button';
 import { IconButton } from '../components/ui/IconButton';
 import { QueryState } from '../components/ui/QueryState';

@@ -8,7 +8,7 @@ import { EMPTY_FILTER } from '../../types/filter';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
 import { Sheet } from '../ui/Sheet';
-import { getFilterCriteria } from './filterCriteria';
+import { getFilterCriteria } from '../../services/waypoints/filterCriteria';
 import type { FilterEditorProps } from './filterFields';
 import { FilterFooter } from './FilterFooter';
 import { FilterForm } from './FilterForm';
@@ -85,7 +85,7 @@ export function FilterBar({ filter, onChange, listId, isFloating }: FilterBarPro
         }
         footer={<FilterFooter filter={filter} listId={listId} onClose={closeSheet} />}
       >
-        <FilterForm filter={filter} onChange={onChange} hasListSection={!listId} />
+        <FilterForm filter={filter} onChange={onChange} canFilterByList={!listId} />
       </Sheet>
     </>
   );

@@ -8,7 +8,7 @@ import { spacing, useTheme } from '../../style/theme';
 import { restrictToList, type WaypointFilter } from '../../types/filter';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
-import { findSavedFilter, getFilterCriteria } from './filterCriteria';
+import { findSavedFilter, getFilterCriteria } from '../../services/waypoints/filterCriteria';
 
 interface FilterFooterProps {
   filter: WaypointFilter;

@@ -17,16 +17,16 @@ import { SavedFilterSection } from './SavedFilterSection';
 import { SymbolSections } from './SymbolSections';
 
 interface FilterFormProps extends FilterEditorProps {
-  hasListSection: boolean;
+  canFilterByList: boolean;
 }
 
-export function FilterForm({ hasListSection, ...editor }: FilterFormProps): ReactElement {
+export function FilterForm({ canFilterByList, ...editor }: FilterFormProps): ReactElement {
   const { t } = useTranslation();
   const { data: lists = [] } = useLists();
   const { filter, onChange } = editor;
   return (
     <>
-      <SavedFilterSection {...editor} />
+      <SavedFilterSection canFilterByList={canFilterByList} {...editor} />
       <ChoiceChipsSection
         title={t('filter.sections.type')}
         options={WAYPOINT_TYPES.map((value) => ({
@@ -47,7 +47,7 @@ export function FilterForm({ hasListSection, ...editor }: FilterFormProps): Reac
         values={filter.sizes}
         onChange={(sizes) => onChange({ ...filter, sizes })}
       />
-      {hasListSection && (
+      {canFilterByList && (
         <ChoiceChipsSection
           title={t('filter.sections.lists')}
           options={lists.map(({ id, name }) => ({ value: id, title: name, icon: getListSymbol(id).icon }))}

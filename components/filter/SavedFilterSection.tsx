@@ -5,13 +5,24 @@ import { useSavedFilters } from '../../hooks/filter/useSavedFilters';
 import { EMPTY_FILTER } from '../../types/filter';
 import { Chip } from '../ui/Chip';
 import { ChipGroup } from '../ui/ChipGroup';
-import { findSavedFilter } from './filterCriteria';
+import { findSavedFilter } from '../../services/waypoints/filterCriteria';
 import type { FilterEditorProps } from './filterFields';
 import { FilterSection } from './FilterSection';
 
-export function SavedFilterSection({ filter, onChange }: FilterEditorProps): ReactElement | null {
+interface SavedFilterSectionProps extends FilterEditorProps {
+  /** False inside an opened list, which would ignore the lists of a saved filter. */
+  canFilterByList: boolean;
+}
+
+export function SavedFilterSection({
+  filter,
+  onChange,
+  canFilterByList,
+}: SavedFilterSectionProps): ReactElement | null {
   const { t } = useTranslation();
-  const { savedFilters } = useSavedFilters();
+  const savedFilters = useSavedFilters().savedFilters.filter(
+    (saved) => canFilterByList || saved.filter.listIds.length === 0,
+  );
   const appliedFilter = findSavedFilter(savedFilters, filter);
   if (savedFilters.length === 0) return null;
   return (

@@ -10,8 +10,8 @@ import { MenuButton } from '../ui/MenuButton';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Row } from '../ui/Row';
 import { getListSymbol } from './listSymbols';
-import { useListMenuItems } from './useListMenuItems';
-import { useResultMenuItems } from './useResultMenuItems';
+import { useListMenuItems } from '../../hooks/lists/useListMenuItems';
+import { useResultMenuItems } from '../../hooks/waypoints/useResultMenuItems';
 
 interface OwnListRowProps {
   list: ListSummary;

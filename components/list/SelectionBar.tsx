@@ -8,12 +8,12 @@ import type { Selection } from '../../hooks/waypoints/useSelection';
 import { sizes, spacing } from '../../style/theme';
 import type { NamedList } from '../../types/list';
 import { PINS } from '../../types/waypoint';
+import { ActionButton } from '../ui/ActionButton';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Row } from '../ui/Row';
 import { Sheet } from '../ui/Sheet';
 import { PinSwatch } from '../waypoint/PinSwatch';
 import { ListChoices } from './ListChoices';
-import { SelectionAction } from './SelectionAction';
 
 interface SelectionBarProps {
   selection: Selection;
@@ -41,35 +41,35 @@ export function SelectionBar({ selection, list }: SelectionBarProps): ReactEleme
           <ProgressBar label={t('waypoints.selection.working')} progress={null} />
         </View>
       )}
-      <SelectionAction
+      <ActionButton
         icon="playlist-add"
         title={t('waypoints.selection.add')}
         label={t('lists.addTo')}
         isDisabled={isDisabled}
         onPress={() => setOpenSheet('add')}
       />
-      <SelectionAction
+      <ActionButton
         icon="playlist-remove"
         title={t('waypoints.selection.remove')}
         label={t('lists.removeFrom')}
         isDisabled={isDisabled}
         onPress={() => (list ? actions.removeFromList(list) : setOpenSheet('remove'))}
       />
-      <SelectionAction
+      <ActionButton
         icon="place"
         title={t('waypoints.selection.pin')}
         label={t('waypoints.selection.setPin')}
         isDisabled={isDisabled}
         onPress={() => setOpenSheet('pin')}
       />
-      <SelectionAction
+      <ActionButton
         icon="ios-share"
         title={t('waypoints.selection.export')}
         label={t('waypoints.menu.export')}
         isDisabled={isDisabled}
         onPress={() => exportGpx(selection.value, list?.name ?? t('waypoints.title'))}
       />
-      <SelectionAction
+      <ActionButton
         icon="delete-outline"
         title={t('common.actions.delete')}
         isDestructive

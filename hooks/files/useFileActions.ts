@@ -2,7 +2,6 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { askForConfirmation } from '../../contexts/dialogStore';
-import { useFilterStore } from '../../contexts/filterStore';
 import { showMessage } from '../../contexts/snackbarStore';
 import type { StoredFile } from '../../services/files';
 import { useAppNavigation } from '../useAppNavigation';
@@ -18,11 +17,6 @@ interface FileActions {
   showOnMap(): void;
   /** Asks first. */
   deleteFile(): void;
-}
-
-function clearAreaFilter(fileId: string): void {
-  const { filter, setFilter } = useFilterStore.getState();
-  if (filter.area?.fileId === fileId) setFilter({ ...filter, area: null });
 }
 
 export function useFileActions(file: StoredFile): FileActions {
@@ -47,7 +41,6 @@ export function useFileActions(file: StoredFile): FileActions {
     });
     if (!isConfirmed) return;
     await services.files.delete(file.id);
-    clearAreaFilter(file.id);
     showMessage(t('files.deleted', { name: file.name }));
   });
 

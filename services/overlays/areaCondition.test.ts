@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 import fc from 'fast-check';
 
 import { waypoints } from '../../database/schema/waypoints';
+import { createBackup, restoreBackup } from '../../tests/support/backups';
 import { importText } from '../../tests/support/imports';
 import {
   createKml,
@@ -115,6 +116,16 @@ describe('polygons', () => {
       await insertWaypoints({ SEA: { lat: 50.5, lon: 8 } });
 
       expect(await getMatchingCodes('inside')).toEqual([]);
+    });
+
+    test('restored waypoints match by their restored positions', async () => {
+      const backupPath = await createBackup(services);
+      await services.context.database.update(waypoints).set({ displayLon: 8 });
+      await getMatchingCodes('inside');
+
+      await restoreBackup(services, backupPath);
+
+      expect(await getMatchingCodes('inside')).toEqual(['ISLAND', 'LAND']);
     });
 
     test('a new version of the overlay applies', async () => {

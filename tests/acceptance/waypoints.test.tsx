@@ -161,6 +161,21 @@ describe('Waypoints', () => {
     await expectRowNames(['Clock Cipher']);
   });
 
+  test('an opened list offers only the saved filters that name no list', async () => {
+    const { filters, lists } = await renderWithThreeCaches();
+    await act(async () => {
+      await lists.addMembers('inProgress', { filter: EMPTY_FILTER });
+      await filters.save('Best ones', { ...EMPTY_FILTER, listIds: ['highlighted'] });
+      await filters.save('Ready to go', { ...EMPTY_FILTER, solved: true });
+    });
+    await openScreen('Waypoints', { listId: 'inProgress' });
+
+    await press('Filters');
+
+    await screen.findByText('Ready to go');
+    expect(screen.queryByText('Best ones')).toBeNull();
+  });
+
   test('the filter survives a restart', async () => {
     const { platform } = await openThreeCaches();
     await press('Solved', 'checkbox');

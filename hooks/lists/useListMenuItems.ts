@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { useFileImport } from '../../hooks/files/useFileImport';
-import { useListEditing } from '../../hooks/lists/useListEditing';
-import { useLiveImport } from '../../hooks/sources/useLiveImport';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useFileImport } from '../files/useFileImport';
+import { useListEditing } from './useListEditing';
+import { useLiveImport } from '../sources/useLiveImport';
+import { useAppNavigation } from '../useAppNavigation';
 import { isSystemListId, type NamedList } from '../../types/list';
-import type { MenuItems } from '../ui/MenuSheet';
+import type { MenuItems } from '../menuItems';
 
 /** The actions on list itself. Without a list there are none. */
 export function useListMenuItems(

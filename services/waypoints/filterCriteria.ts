@@ -1,7 +1,7 @@
 import { ATTRIBUTE_GROUPS } from '../../config/attributes';
 import { SOURCE_NAMES } from '../../config/sourceNames';
 import { t } from '../../locales/i18n';
-import type { SavedFilter } from '../../services/waypoints/filterService';
+import type { SavedFilter } from './filterService';
 import { filterSchema, type WaypointFilter } from '../../types/filter';
 import type { NamedList } from '../../types/list';
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { useGpxExport } from '../../hooks/export/useGpxExport';
+import { useGpxExport } from '../export/useGpxExport';
 import type { WaypointFilter } from '../../types/filter';
-import type { MenuItems } from '../ui/MenuSheet';
+import type { MenuItems } from '../menuItems';
 import { useShowOnMap } from './useShowOnMap';
 
 /** The actions on all matches of filter. name becomes the name of an exported file. */

@@ -1,39 +1,40 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { sizes, useTheme } from '../../style/theme';
-import { Icon, type IconName } from '../ui/Icon';
-import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
+import { sizes, spacing, useTheme } from '../../style/theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
-interface SelectionActionProps {
+interface ActionButtonProps {
   icon: IconName;
   title: string;
-  /** For screen readers, when title alone is ambiguous. */
+  /** For screen readers, when title is an abbreviation. */
   label?: string;
   isDestructive?: boolean;
-  isDisabled: boolean;
+  isDisabled?: boolean;
   onPress: () => void;
 }
 
-export function SelectionAction({
+/** An icon over a short title. */
+export function ActionButton({
   icon,
   title,
   label,
   isDestructive,
   isDisabled,
   onPress,
-}: SelectionActionProps): ReactElement {
+}: ActionButtonProps): ReactElement {
   const { colours } = useTheme();
   return (
     <Touchable
       aria-label={label ?? title}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={styles.action}
+      style={styles.button}
     >
       <Icon name={icon} colour={isDestructive ? colours.danger : colours.primary} />
-      <Text variant="caption" weight="500" colour={isDestructive ? 'dangerText' : 'text'} isCentred>
+      <Text variant="caption" colour={isDestructive ? 'dangerText' : 'textMuted'} isCentred>
         {title}
       </Text>
     </Touchable>
@@ -41,11 +42,12 @@ export function SelectionAction({
 }
 
 const styles = StyleSheet.create({
-  action: {
+  button: {
     flexGrow: 1,
-    minWidth: sizes.touchTarget,
+    minWidth: sizes.mapButton,
     minHeight: sizes.touchTarget,
     alignItems: 'center',
-    gap: 2,
+    justifyContent: 'center',
+    gap: spacing.xs / 2,
   },
 });
