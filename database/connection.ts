@@ -17,6 +17,17 @@ export interface DatabaseConnection {
   closeDatabase(): Promise<void>;
 }
 
+const CONNECTION_PRAGMAS = [
+  'PRAGMA journal_mode = WAL',
+  'PRAGMA foreign_keys = ON',
+  // Android gives SQLite no directory for temporary files.
+  'PRAGMA temp_store = MEMORY',
+  // In KiB. The phone's default of 2 MB is smaller than the map's index.
+  'PRAGMA cache_size = -16000',
+  // In bytes. Without it the WAL file keeps the size of the largest transaction.
+  'PRAGMA journal_size_limit = 67108864',
+].join(';');
+
 function createDatabase(execute: SqlDriver['execute']): Database {
   return drizzle(
     async (sql, parameters: SqlValue[], method) => {
@@ -35,10 +46,7 @@ export async function connectDatabase(driver: SqlDriver): Promise<DatabaseConnec
     // Fewer descriptions overflow a larger page, which makes imports faster. It affects only a new file.
     await driver.executeScript('PRAGMA page_size = 16384');
     await migrateDatabase(driver);
-    // Android gives SQLite no directory for temporary files.
-    await driver.executeScript(
-      'PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA temp_store = MEMORY;',
-    );
+    await driver.executeScript(CONNECTION_PRAGMAS);
   } catch (error) {
     await driver.close();
     throw error;

@@ -1,6 +1,6 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
 
 import type { DialogRequest } from '../../contexts/dialogStore';
@@ -21,6 +21,11 @@ export function RequestDialog({ request }: RequestDialogProps): ReactElement {
   const [error, setError] = useState<string | null>(null);
   const trimmedText = text.trim();
   const canConfirm = !input || trimmedText !== '';
+
+  // KeyboardAvoidingView does not know of a keyboard that opened before it mounted.
+  useEffect(() => {
+    if (!input) Keyboard.dismiss();
+  }, [input]);
 
   function confirm(): void {
     if (!canConfirm) return;
