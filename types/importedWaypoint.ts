@@ -35,6 +35,8 @@ export interface ImportedWaypoint {
   name: string | null;
   coordinates: Coordinates | null;
   correctedCoordinates: Coordinates | null;
+  /** True when coordinates are the user's corrected ones, and the origin omitted the original ones. */
+  hasCustomCoordinates?: boolean;
   type: WaypointType;
   typeImage: TypeImage;
   rawType: string | null;

@@ -10,9 +10,9 @@ import { mergeWaypoints } from './mergeWaypoints';
 
 /** A batch ends at BATCH_RECORD_COUNT or BATCH_BYTES. Screens' queries wait for its transaction, so it must stay short. */
 const BATCH_RECORD_COUNT = 250;
-/** One chunk of small records can overfill a batch. */
-const MAX_BATCH_RECORD_COUNT = 300;
 const BATCH_BYTES = 2.5 * 1024 * 1024;
+/** Children may exceed both limits by this factor: a child can hold the original position of the cache before it. */
+const CHILD_LIMIT_FACTOR = 1.5;
 const PROGRESS_INTERVAL_MS = 250;
 /** Each publication makes the map and the lists query again. */
 const PUBLISH_INTERVAL_MS = 1000;
@@ -80,11 +80,17 @@ export function createBatchWriter(context: ServiceContext, options: BatchWriterO
     flushedByteCount = byteCount;
     const waypoints = pendingWaypoints.splice(0);
     const failures = pendingFailures.splice(0);
-    for (let start = 0; start < waypoints.length; start += MAX_BATCH_RECORD_COUNT) {
-      await storeWaypoints(waypoints.slice(start, start + MAX_BATCH_RECORD_COUNT));
-    }
+    if (waypoints.length > 0) await storeWaypoints(waypoints);
     if (failures.length > 0)
       await context.runTransaction((_, driver) => report.addFailures(driver, failures));
+  }
+
+  function isBatchFull(next: ImportedWaypoint): boolean {
+    const factor = next.kind === 'child' ? CHILD_LIMIT_FACTOR : 1;
+    return (
+      pendingWaypoints.length >= factor * BATCH_RECORD_COUNT ||
+      byteCount - flushedByteCount >= factor * BATCH_BYTES
+    );
   }
 
   return {
@@ -94,12 +100,13 @@ export function createBatchWriter(context: ServiceContext, options: BatchWriterO
     async add(part, readByteCount) {
       listedAt = part.listedAt;
       byteCount = readByteCount;
-      for (const waypoint of part.waypoints) pendingWaypoints.push(waypoint);
+      for (const waypoint of part.waypoints) {
+        if (isBatchFull(waypoint)) await flush();
+        pendingWaypoints.push(waypoint);
+      }
       pendingFailures.push(...part.failures.slice(0, Math.max(0, MAX_LISTED_FAILURE_COUNT - counts.failed)));
       counts.failed += part.failures.length;
 
-      if (pendingWaypoints.length >= BATCH_RECORD_COUNT || byteCount - flushedByteCount >= BATCH_BYTES)
-        await flush();
       if (performance.now() - publishTime >= PUBLISH_INTERVAL_MS) publishChanges();
       if (performance.now() - progressTime >= PROGRESS_INTERVAL_MS) {
         progressTime = performance.now();

@@ -1,4 +1,6 @@
+import { MAX_BUFFERED_ENTRY_BYTES } from '../../config/importLimits';
 import type { FileReader, FileStorage } from '../../platform/files';
+import { yieldToEventLoop } from './eventLoop';
 import { isZipFile, listZipEntries, readZipEntry, type ZipEntry } from './zipEntries';
 
 const CHUNK_BYTES = 64 * 1024;
@@ -13,31 +15,44 @@ export interface SourceDocument {
   size: number;
   /** Each call reads from the start, in chunks of at most 64 KB. */
   readBytes(): AsyncIterable<Uint8Array>;
+  /** As readBytes, but a damaged ZIP entry of up to MAX_BUFFERED_ENTRY_BYTES throws before its first chunk. */
+  readVerifiedBytes(): AsyncIterable<Uint8Array>;
 }
 
 function createFileDocument(reader: FileReader): SourceDocument {
-  return {
-    entryName: null,
-    size: reader.size,
-    async *readBytes() {
-      for (let offset = 0; offset < reader.size; offset += CHUNK_BYTES) {
-        yield await reader.read(offset, Math.min(CHUNK_BYTES, reader.size - offset));
-      }
-    },
-  };
+  async function* readBytes(): AsyncGenerator<Uint8Array> {
+    for (let offset = 0; offset < reader.size; offset += CHUNK_BYTES) {
+      yield await reader.read(offset, Math.min(CHUNK_BYTES, reader.size - offset));
+    }
+  }
+  return { entryName: null, size: reader.size, readBytes, readVerifiedBytes: readBytes };
 }
 
 function createEntryDocument(reader: FileReader, entry: ZipEntry): SourceDocument {
+  async function* readBytes(): AsyncGenerator<Uint8Array> {
+    for await (const bytes of readZipEntry(reader, entry)) {
+      for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
+        yield bytes.subarray(offset, offset + CHUNK_BYTES);
+      }
+    }
+  }
+
+  // Buffering avoids inflating twice, and without a JIT inflating takes longer than the rest of an import.
+  async function* readBufferedBytes(): AsyncGenerator<Uint8Array> {
+    const chunks: Uint8Array[] = [];
+    for await (const bytes of readBytes()) {
+      chunks.push(bytes);
+      await yieldToEventLoop();
+    }
+    yield* chunks;
+  }
+
+  const isBuffered = entry.size !== null && entry.size <= MAX_BUFFERED_ENTRY_BYTES;
   return {
     entryName: entry.name,
     size: entry.size ?? reader.size,
-    async *readBytes() {
-      for await (const bytes of readZipEntry(reader, entry)) {
-        for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
-          yield bytes.subarray(offset, offset + CHUNK_BYTES);
-        }
-      }
-    },
+    readBytes,
+    readVerifiedBytes: isBuffered ? readBufferedBytes : readBytes,
   };
 }
 

@@ -38,6 +38,19 @@ function createStreamedZip(text) {
   return Buffer.concat(chunks);
 }
 
+/** Inserts the ZIP64 end record and its locator, and overwrites 4 bytes of the end record with a placeholder. */
+function convertToZip64(zip, fieldOffset) {
+  const endOffset = zip.length - 22;
+  const records = Buffer.alloc(56 + 20);
+  records.write('PK\x06\x06');
+  records.writeUInt32LE(zip.readUInt16LE(endOffset + 10), 32);
+  records.writeUInt32LE(zip.readUInt32LE(endOffset + 16), 48);
+  records.write('PK\x06\x07', 56);
+  records.writeUInt32LE(endOffset, 56 + 8);
+  zip.writeUInt32LE(0xffffffff, endOffset + fieldOffset);
+  return Buffer.concat([zip.subarray(0, endOffset), records, zip.subarray(endOffset)]);
+}
+
 function patchCentralHeader(zip, patch) {
   patch(zip.subarray(zip.indexOf('PK\x01\x02')));
   return zip;
@@ -191,6 +204,16 @@ describe('a bad file', () => {
     });
   });
 
+  test('that is a ZIP with one changed digit imports nothing', async () => {
+    const zip = createZip({ 'a.gpx': formatGpx([formatRecord('GC1')]) }, { level: 0 });
+    zip.write('lat="53', zip.indexOf('lat="52'));
+    expect(await importText(services, 'a.zip', zip)).toMatchObject({
+      state: 'failed',
+      added: 0,
+      error: expect.stringContaining('damaged'),
+    });
+  });
+
   test('in a ZIP is named, and does not stop the other entries', async () => {
     const job = await importText(services, 'a.zip', createZip({ 'bad.gpx': 'x', 'good.gpx': CLEAN }));
     expect(job).toMatchObject({ state: 'failed', added: 3, error: 'bad.gpx: Not a GPX file.' });
@@ -214,6 +237,11 @@ describe('limits', () => {
     ['100 levels', 'between records', () => afterOneRecord(nested)],
     ['100 levels', 'of waypoints', () => afterOneRecord('<wpt>'.repeat(200) + '</wpt>'.repeat(200))],
     ['100 levels', 'in a record', () => afterOneRecord(`<wpt lat="1" lon="1">${nested}</wpt>`)],
+    [
+      '100 levels',
+      'in a record of over 1 MB',
+      () => afterOneRecord(`<wpt lat="1" lon="1">${nested.repeat(1000)}</wpt>`),
+    ],
     [
       '100 levels',
       'in a description',
@@ -248,6 +276,14 @@ describe('limits', () => {
       error: expect.stringContaining('2 GB'),
     });
   });
+});
+
+test.each([
+  ['entry count', 8],
+  ['directory offset', 16],
+])('a ZIP whose %s is in the ZIP64 end record is imported', async (_, fieldOffset) => {
+  const job = await importText(services, 'a.zip', convertToZip64(createZip({ 'a.gpx': CLEAN }), fieldOffset));
+  expect(job).toMatchObject({ state: 'done', added: 3 });
 });
 
 test("a zipped pocket query's children are attached to its caches", async () => {

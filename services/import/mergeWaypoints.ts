@@ -2,6 +2,7 @@ import type { Database } from '../../database/connection';
 import type { Coordinates } from '../../types/geo';
 import type { ImportedWaypoint } from '../../types/importedWaypoint';
 import type { SqlDriver } from '../../types/sql';
+import { toCoordinates } from '../../utils/coordinates';
 import type { ServiceContext } from '../ServiceContext';
 import { yieldToEventLoop } from './eventLoop';
 import { type CacheChange, getCacheChanges } from './merge/cacheChanges';
@@ -16,7 +17,6 @@ import {
   getParentReferences,
 } from './merge/matching';
 import { applyOriginalCoordinates, createDraft, mergeRecord, type MergeTimes } from './merge/mergeRecord';
-import { toCoordinates } from './merge/positions';
 import { type Draft, loadChildDrafts, loadLogs, loadTopLevelDrafts, saveDrafts } from './merge/storedRecords';
 
 export interface MergeResult {

@@ -75,14 +75,11 @@ function convertToCdata(xml, { description, logs }) {
 }
 
 async function readDocument(bytes, chunkSize) {
-  const document = {
-    entryName: null,
-    size: bytes.length,
-    async *readBytes() {
-      for (let offset = 0; offset < bytes.length; offset += chunkSize)
-        yield bytes.subarray(offset, offset + chunkSize);
-    },
-  };
+  async function* readBytes() {
+    for (let offset = 0; offset < bytes.length; offset += chunkSize)
+      yield bytes.subarray(offset, offset + chunkSize);
+  }
+  const document = { entryName: null, size: bytes.length, readBytes, readVerifiedBytes: readBytes };
   const result = { waypoints: [], failures: [], messages: [], listedAt: null };
   try {
     for await (const part of readGpx(readTextChunks(document, (warning) => result.messages.push(warning)))) {

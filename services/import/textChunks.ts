@@ -58,7 +58,7 @@ export async function* readTextChunks(
   const decoder = createDecoder(encoding, { fatal: false });
   let byteCount = 0;
   let hasReplacementCharacter = false;
-  for await (const bytes of document.readBytes()) {
+  for await (const bytes of document.readVerifiedBytes()) {
     await yieldToEventLoop();
     const text = decoder.decode(bytes, { stream: true });
     byteCount += bytes.length;

@@ -1,3 +1,4 @@
+import CRC32 from 'crc-32';
 import { Inflate, strFromU8 } from 'fflate';
 
 import { MAX_ZIP_ENTRY_COUNT } from '../../config/importLimits';
@@ -11,7 +12,13 @@ import { UserFacingError } from '../errors';
 const LOCAL_HEADER = { signature: 0x04034b50, length: 30 };
 const CENTRAL_HEADER = { signature: 0x02014b50, length: 46 };
 const END_RECORD = { signature: 0x06054b50, length: 22, maxCommentLength: 0xffff };
-const ZIP64 = { extraFieldId: 1, placeholder: 0xffffffff, locatorLength: 20, endRecordLength: 56 };
+const ZIP64 = {
+  extraFieldId: 1,
+  placeholder: 0xffffffff,
+  countPlaceholder: 0xffff,
+  locatorLength: 20,
+  endRecordLength: 56,
+};
 const FLAGS = { encrypted: 1, dataDescriptor: 8 };
 const METHODS = { stored: 0, deflated: 8 };
 /** Deflate expands at most 1,032 times, so one read inflates to at most 4 MB. */
@@ -23,6 +30,8 @@ export interface ZipEntry {
   method: number;
   headerOffset: number;
   compressedSize: number;
+  /** Signed, as crc-32 returns it. */
+  crc: number;
   /** null in an archive that ends before it states the size. */
   size: number | null;
 }
@@ -55,7 +64,8 @@ async function findDirectory(reader: FileReader): Promise<{ offset: number; entr
   if (index < 0) return null;
 
   const offset = tail.getUint32(index + 16, true);
-  if (offset !== ZIP64.placeholder) return { offset, entryCount: tail.getUint16(index + 10, true) };
+  const entryCount = tail.getUint16(index + 10, true);
+  if (offset !== ZIP64.placeholder && entryCount !== ZIP64.countPlaceholder) return { offset, entryCount };
   const locator = await readView(reader, tailOffset + index - ZIP64.locatorLength, ZIP64.locatorLength);
   const record = await readView(reader, getUint64(locator, 8), ZIP64.endRecordLength);
   return { offset: getUint64(record, 48), entryCount: getUint64(record, 32) };
@@ -93,6 +103,7 @@ async function readDirectory(reader: FileReader, start: number, entryCount: numb
       name: await readName(reader, nameOffset, nameLength),
       flags: header.getUint16(8, true),
       method: header.getUint16(10, true),
+      crc: header.getInt32(16, true),
       headerOffset,
       compressedSize,
       size,
@@ -119,6 +130,7 @@ async function readLocalHeaders(reader: FileReader): Promise<ZipEntry[]> {
       name: await readName(reader, offset + LOCAL_HEADER.length, header.getUint16(26, true)),
       flags,
       method: header.getUint16(8, true),
+      crc: header.getInt32(14, true),
       headerOffset: offset,
       compressedSize,
       size: header.getUint32(22, true),
@@ -153,7 +165,7 @@ function createInflater(): (compressed: Uint8Array) => Uint8Array {
   };
 }
 
-/** Yields the uncompressed bytes of entry, and never more than entry.size of them. */
+/** Yields the uncompressed bytes of entry, and never more than entry.size of them. Checks the CRC last. */
 export async function* readZipEntry(reader: FileReader, entry: ZipEntry): AsyncGenerator<Uint8Array> {
   if (entry.flags & FLAGS.encrypted) throw new UserFacingError(t('import.errors.zipEncrypted'));
   if (!Object.values(METHODS).includes(entry.method)) {
@@ -164,13 +176,15 @@ export async function* readZipEntry(reader: FileReader, entry: ZipEntry): AsyncG
   const end = Math.min(start + entry.compressedSize, reader.size);
   const inflate = entry.method === METHODS.deflated ? createInflater() : null;
   let byteCount = 0;
+  let crc = 0;
   for (let offset = start; offset < end; offset += COMPRESSED_CHUNK_BYTES) {
     const compressed = await reader.read(offset, Math.min(COMPRESSED_CHUNK_BYTES, end - offset));
     const bytes = inflate ? inflate(compressed) : compressed;
     byteCount += bytes.length;
     if (byteCount > (entry.size ?? Infinity)) break;
+    crc = CRC32.buf(bytes, crc);
     yield bytes;
   }
   if (entry.size === null) throw new UserFacingError(t('import.errors.zipEndsEarly'));
-  if (byteCount !== entry.size) throw new UserFacingError(t('import.errors.zipDamaged'));
+  if (byteCount !== entry.size || crc !== entry.crc) throw new UserFacingError(t('import.errors.zipDamaged'));
 }

@@ -199,6 +199,18 @@ test('a TerraCaching record that repeats the id before it is a stage', async () 
     { kind: 'cache', name: 'Lodge', type: 'multi', size: 'small', hint: 'Up', logCount: 1 },
     { kind: 'child', name: 'Stage two', parentCode: 'TC99' },
   ]);
+  expect(await findWaypoint(services, 'TC991')).toMatchObject({
+    rawType: 'Physical Stage',
+    typeImage: 'stage',
+  });
+});
+
+test('a comment whose only markup is an entity is HTML', async () => {
+  expect(
+    await importOne('PK1', '<cmt>Bearing 40&amp;deg;</cmt><type>Waypoint|Trailhead</type>'),
+  ).toMatchObject({
+    isDescriptionHtml: true,
+  });
 });
 
 test("Geocaching Australia's older format is a cache", async () => {

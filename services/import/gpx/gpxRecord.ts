@@ -1,6 +1,12 @@
 import { MAX_STRUCTURE_LENGTH } from '../../../config/importLimits';
 import { t } from '../../../locales/i18n';
-import { createCutPattern, type CutElement, cutElements, getCutText } from '../xml/cutElements';
+import {
+  assertNestingDepth,
+  createCutPattern,
+  type CutElement,
+  cutElements,
+  getCutText,
+} from '../xml/cutElements';
 import { findChild, getChildText, parseElement, type XmlElement } from '../xml/parseElement';
 import { LISTING_CONTENT_NAMES } from './listingContent';
 import { InvalidRecordError } from './values';
@@ -50,6 +56,7 @@ export interface GpxRecord {
 /** No field that is read from xml is long. Long text there is an unknown extension's, such as an embedded picture. */
 function limitStructure(xml: string): string {
   if (xml.length <= MAX_STRUCTURE_LENGTH) return xml;
+  assertNestingDepth(xml);
   const shortenedXml = xml.replace(/(>[^<]{4096})[^<]+/g, '$1');
   if (shortenedXml.length > MAX_STRUCTURE_LENGTH)
     throw new InvalidRecordError(t('import.failures.tooManyFields'));

@@ -17,12 +17,12 @@ import {
   parseRating,
 } from './values';
 
-const HTML_TAG_PATTERN = /<\/?(?:p|br|div|span|b|i|a|img|ul|ol|table)(?:\s[^<>]*)?\/?>/i;
+const HTML_PATTERN = /<\/?(?:p|br|div|span|b|i|a|img|ul|ol|table)(?:\s[^<>]*)?\/?>|&(?:[a-z]{2,8}|#\d+);/i;
 const TYPE_AFFIXES = /^(?:Geocache|TerraCache|Waypoint)\||\|Found$/gi;
 
 /** GPX's own elements have no html attribute. */
 function toFormattedText(text: string | null): FormattedText | null {
-  return text === null ? null : { text, isHtml: HTML_TAG_PATTERN.test(text) };
+  return text === null ? null : { text, isHtml: HTML_PATTERN.test(text) };
 }
 
 function stripTypeAffixes(typeText: string | null): string | null {
@@ -104,6 +104,7 @@ function readCache(record: GpxRecord, point: ImportedWaypoint): ImportedWaypoint
       code: normalizeCacheCode(point.code),
       alias: label !== null && label !== point.code ? label : undefined,
       name: getChildText(cache, 'name') ?? point.name ?? getText(record, 'desc'),
+      hasCustomCoordinates: parseBoolean(getAttribute(cache, 'customcoords')) ?? false,
       rawType,
       size: rawSize === null ? null : getCacheSize(rawSize),
       difficulty: parseRating(getText(record, 'difficulty')),
@@ -122,17 +123,18 @@ function readCache(record: GpxRecord, point: ImportedWaypoint): ImportedWaypoint
 function readChild(record: GpxRecord, point: ImportedWaypoint, parentCode: string): ImportedWaypoint {
   const { cache, content } = record;
   const name = getText(record, 'desc') ?? point.name;
-  const description =
-    toFormattedText(getText(record, 'cmt')) ?? readListingContent(content, parseDay).description;
-  const typeImage = cache?.name === 'terracache' ? 'stage' : point.typeImage;
+  const description = getText(record, 'cmt') ?? readListingContent(content, parseDay).description?.text;
+  // A TerraCaching stage repeats the type of its cache.
+  const rawType = cache?.name === 'terracache' ? 'Physical Stage' : point.rawType;
   return {
     ...point,
     kind: 'child',
     code: point.code || (name ?? ''),
     parentCode,
     name,
-    description,
-    typeImage,
+    description: toFormattedText(description ?? null),
+    rawType,
+    typeImage: getPointType(rawType).typeImage,
   };
 }
 

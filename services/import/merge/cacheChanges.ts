@@ -1,6 +1,6 @@
 import type { JobRecordKind } from '../../../types/job';
+import { toCoordinates } from '../../../utils/coordinates';
 import { getDistanceM } from '../../../utils/geodesy';
-import { toCoordinates } from './positions';
 import type { Draft } from './storedRecords';
 
 /** Smaller differences come from rounding: 0.001 minutes of latitude are 1.85 m, and five decimals 1.1 m. */

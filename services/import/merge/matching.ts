@@ -1,5 +1,6 @@
 import type { ImportedWaypoint } from '../../../types/importedWaypoint';
-import { isSamePosition, toCoordinates } from './positions';
+import { toCoordinates } from '../../../utils/coordinates';
+import { isSamePosition } from './positions';
 import type { Draft } from './storedRecords';
 
 const CODE_PATTERN = /^[0-9A-Z-]+$/;

@@ -1,9 +1,10 @@
 import type { WaypointDetails } from '../../../database/schema/listings';
 import type { ImportedWaypoint } from '../../../types/importedWaypoint';
 import type { CacheAttribute } from '../../../types/waypoint';
+import { toCoordinates } from '../../../utils/coordinates';
 import { getSourceId } from '../sourceFromCode';
 import { formatRecentLogs, mergeLogs } from './mergeLogs';
-import { isSamePosition, toCoordinates } from './positions';
+import { isSamePosition } from './positions';
 import type { Draft, WaypointRow } from './storedRecords';
 
 export interface MergeTimes {
@@ -12,6 +13,7 @@ export interface MergeTimes {
   now: Date;
 }
 
+type ImportedPositions = Pick<ImportedWaypoint, 'coordinates' | 'correctedCoordinates'>;
 type PositionColumns = Pick<WaypointRow, 'lat' | 'lon' | 'correctedLat' | 'correctedLon'>;
 
 /** Whether an import of listedAt may overwrite row. Otherwise it only fills empty fields. */
@@ -24,11 +26,17 @@ function chooseValue<T>(stored: T | null, imported: T | null, isCurrent: boolean
   return isCurrent ? (imported ?? stored) : (stored ?? imported);
 }
 
-function mergePosition(
-  row: WaypointRow,
-  imported: Pick<ImportedWaypoint, 'coordinates' | 'correctedCoordinates'>,
-  isCurrent: boolean,
-): PositionColumns {
+/** A custom position corrects the stored original one. With none stored, it takes the original's role. */
+function resolveCustomCoordinates(row: WaypointRow, imported: ImportedWaypoint): ImportedPositions {
+  const { coordinates, correctedCoordinates, hasCustomCoordinates } = imported;
+  if (!hasCustomCoordinates || correctedCoordinates) return imported;
+  const storedOriginal = toCoordinates(row.lat, row.lon);
+  return storedOriginal && !isSamePosition(storedOriginal, coordinates)
+    ? { coordinates: null, correctedCoordinates: coordinates }
+    : imported;
+}
+
+function mergePosition(row: WaypointRow, imported: ImportedPositions, isCurrent: boolean): PositionColumns {
   const storedOriginal = toCoordinates(row.lat, row.lon);
   const storedCorrected = toCoordinates(row.correctedLat, row.correctedLon);
   // A pocket query gives a solved cache's corrected position as its only position, without saying so.
@@ -155,7 +163,7 @@ export function mergeRecord(draft: Draft, imported: ImportedWaypoint, { listedAt
   if (imported.logs.length > 0) draft.logs = mergeLogs(row.id, draft.logs, imported.logs, isCurrent);
   draft.row = {
     ...row,
-    ...mergePosition(row, imported, isCurrent),
+    ...mergePosition(row, resolveCustomCoordinates(row, imported), isCurrent),
     name: chooseValue(row.name === row.code ? null : row.name, imported.name || null, isCurrent) ?? row.code,
     type,
     typeImage,

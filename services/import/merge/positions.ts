@@ -3,10 +3,6 @@ import type { Coordinates } from '../../../types/geo';
 /** About 0.1 m. Producers round a position to different numbers of decimals. */
 export const POSITION_TOLERANCE_DEGREES = 1.1e-6;
 
-export function toCoordinates(lat: number | null, lon: number | null): Coordinates | null {
-  return lat === null || lon === null ? null : { lat, lon };
-}
-
 export function isSamePosition(left: Coordinates | null, right: Coordinates | null): boolean {
   if (!left || !right) return left === right;
   return (

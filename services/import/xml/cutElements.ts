@@ -45,7 +45,7 @@ export function cutElements(xml: string, pattern: RegExp): { elements: CutElemen
 }
 
 /** Counts end tags, since unescaped HTML leaves start tags such as <br> open without nesting anything. */
-function assertNestingDepth(content: string): void {
+export function assertNestingDepth(content: string): void {
   let depth = 0;
   for (const [tagStart] of content.matchAll(/<\/?/g)) {
     depth = tagStart === '</' ? depth + 1 : Math.max(0, depth - 1);
