@@ -22,16 +22,19 @@ function findServerProblem(): string | null {
   return null;
 }
 
+/** The project uses none of Expo's hosted services, so its command line needs no network. */
+const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+
 const appCommands: ConcurrentlyCommandInput[] = [
   {
     name: 'phone',
     command: `expo start --dev-client --port ${PORTS.metro}`,
-    env: { DEVELOPMENT_API_URL: serverUrl, EXPO_NO_TELEMETRY: '1' },
+    env: { ...EXPO_ENVIRONMENT, DEVELOPMENT_API_URL: serverUrl },
   },
   {
     name: 'preview',
     command: `expo start dev --web --port ${PORTS.preview}`,
-    env: { BROWSER: 'none', EXPO_NO_TELEMETRY: '1' },
+    env: { ...EXPO_ENVIRONMENT, BROWSER: 'none' },
   },
 ];
 
