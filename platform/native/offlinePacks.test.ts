@@ -1,10 +1,11 @@
 import { offlineManager } from '@rnmapbox/maps';
 
-import { createMapboxOfflinePacks } from './offlinePacks';
+import { createMapboxOfflinePacks, STATUS_POLL_INTERVAL_MS } from './offlinePacks';
 
 jest.mock('./map/accessToken');
 
 const BOUNDS = { south: 51.6, west: 10.3, north: 51.9, east: 11 };
+const COMPLETE_STATUS = { state: 'complete', completedResourceCount: 5, requiredResourceCount: 5 };
 const REQUEST = {
   id: 'pack-1',
   name: 'Harz',
@@ -25,7 +26,7 @@ function startDownload(
 }
 
 test('the bounds are passed as north-east, then south-west, longitude first', async () => {
-  await startDownload((emitProgress) => emitProgress(null, { state: 'complete' }));
+  await startDownload((emitProgress) => emitProgress(null, COMPLETE_STATUS));
 
   expect(offlineManager.createPack.mock.lastCall[0].bounds).toEqual([
     [11, 51.9],
@@ -38,13 +39,36 @@ test('a percentage is reported as a fraction', async () => {
 
   await startDownload(
     (emitProgress) => {
-      emitProgress(null, { state: 'active', percentage: 40 });
-      emitProgress(null, { state: 'complete', percentage: 100 });
+      emitProgress(null, { percentage: 40, completedResourceCount: 2, requiredResourceCount: 5 });
+      emitProgress(null, COMPLETE_STATUS);
     },
     { onProgress },
   );
 
   expect(onProgress.mock.calls).toEqual([[0.4]]);
+});
+
+test('a download that sends no event completes', async () => {
+  jest.useFakeTimers();
+  jest.spyOn(offlineManager, 'getPack').mockResolvedValue({ status: async () => COMPLETE_STATUS });
+  const download = startDownload(() => undefined);
+
+  await jest.advanceTimersByTimeAsync(STATUS_POLL_INTERVAL_MS);
+  jest.useRealTimers();
+
+  await expect(download).resolves.toBeUndefined();
+});
+
+test('a "complete" event for 0 of 0 resources does not end the download', async () => {
+  jest
+    .spyOn(offlineManager, 'subscribe')
+    .mockImplementation(async (_id, _emitProgress, emitError) => emitError(null, { message: 'timeout' }));
+
+  await expect(
+    startDownload((emitProgress) =>
+      emitProgress(null, { state: 'complete', completedResourceCount: 0, requiredResourceCount: 0 }),
+    ),
+  ).rejects.toThrow('timeout');
 });
 
 test('an error event rejects the download', async () => {
