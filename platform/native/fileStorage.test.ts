@@ -47,11 +47,32 @@ test('deleting a directory deletes its files', async () => {
 test('the picker’s copy is moved out of the cache directory', async () => {
   const pickedFile = new File(Paths.cache, 'picked.gpx');
   pickedFile.write(Uint8Array.of(7));
+  getDocumentAsync.mockResolvedValue({ assets: [{ name: 'picked.gpx', uri: pickedFile.uri }] });
+  const [externalFile] = await files.pickFiles({ multiple: false });
 
-  await files.copyExternalFile({ name: 'picked.gpx', uri: pickedFile.uri }, 'imports/picked.gpx');
+  await files.copyExternalFile(externalFile, 'imports/picked.gpx');
 
   expect(await readBytes('imports/picked.gpx')).toEqual([7]);
   expect(pickedFile.exists).toBe(false);
+});
+
+test('a file that the picker did not return stays where it is', async () => {
+  const source = new File(Paths.cache, 'other.gpx');
+  source.write(Uint8Array.of(7));
+
+  await files.copyExternalFile({ name: 'other.gpx', uri: source.uri }, 'imports/other.gpx');
+
+  expect(source.exists).toBe(true);
+});
+
+test('a source that the native copy leaves empty is read as a stream', async () => {
+  const source = new File(Paths.cache, 'piped.gpx');
+  source.write(Uint8Array.of(7, 8));
+  jest.spyOn(File.prototype, 'copy').mockImplementationOnce(async (destination) => destination.create());
+
+  await files.copyExternalFile({ name: 'piped.gpx', uri: source.uri }, 'imports/piped.gpx');
+
+  expect(await readBytes('imports/piped.gpx')).toEqual([7, 8]);
 });
 
 test('a cancelled picker gives no files', async () => {

@@ -4,6 +4,9 @@ import { shareAsync } from 'expo-sharing';
 
 import type { FileStorage } from '../files';
 
+/** The picker's copies in the cache directory. Any other URI comes from another app, and is never moved. */
+const pickedUris = new Set<string>();
+
 function getFile(path: string): File {
   return new File(Paths.document, path);
 }
@@ -12,6 +15,7 @@ export const nativeFileStorage: FileStorage = {
   async pickFiles({ multiple }) {
     // No type filter: Android has no MIME type for GPX and would grey those files out.
     const { assets } = await getDocumentAsync({ multiple });
+    assets?.forEach(({ uri }) => pickedUris.add(uri));
     return (assets ?? []).map(({ name, uri }) => ({ name, uri }));
   },
 
@@ -19,9 +23,10 @@ export const nativeFileStorage: FileStorage = {
     const destination = getFile(path);
     destination.parentDirectory.create({ intermediates: true, idempotent: true });
     const source = new File(uri);
-    // The picker hands over its own copy in the cache directory, which would otherwise stay there.
-    if (uri.startsWith(Paths.cache.uri)) await source.move(destination, { overwrite: true });
-    else await source.copy(destination, { overwrite: true });
+    if (pickedUris.delete(uri)) return source.move(destination, { overwrite: true });
+    await source.copy(destination, { overwrite: true });
+    // Android copies as many bytes as the descriptor reports, which is 0 when the sender streams through a pipe.
+    if (destination.size === 0) destination.write(await source.bytes());
   },
 
   async openReader(path) {

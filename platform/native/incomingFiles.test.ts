@@ -72,3 +72,7 @@ test('release leaves a file of the sender', async () => {
 
   expect(file.exists).toBe(true);
 });
+
+test('release accepts a content URL with a bare percent sign', async () => {
+  await expect(createNativeIncomingFiles().release('content://files/100%.gpx')).resolves.toBeUndefined();
+});

@@ -20,9 +20,10 @@ export function createNativeIncomingFiles(): IncomingFiles {
     },
 
     async release(url) {
+      if (!url.startsWith('file:')) return;
       // iOS copies each file to Documents/Inbox, and renames it when an earlier copy is still there.
       const inboxFile = new File(Paths.document, 'Inbox', Paths.basename(url));
-      if (url.startsWith('file:') && inboxFile.exists) inboxFile.delete();
+      if (inboxFile.exists) inboxFile.delete();
     },
   };
 }
