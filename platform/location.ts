@@ -1,6 +1,7 @@
 import type { Position } from '../types/location';
 import type { Unsubscribe } from './device';
 
+/** 'undetermined' means that requestPermission would show a prompt. */
 export type LocationAccess = 'granted' | 'undetermined' | 'denied' | 'servicesOff';
 
 export interface LocationProvider {

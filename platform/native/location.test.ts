@@ -19,15 +19,14 @@ jest.mock('expo-location', () => ({
 }));
 
 test.each([
-  [true, 'granted', 'granted'],
-  [true, 'undetermined', 'undetermined'],
-  [true, 'denied', 'denied'],
-  [false, 'denied', 'servicesOff'],
-])('services enabled %s and permission %s give access %s', async (isEnabled, status, expectedAccess) => {
+  [true, { status: 'granted', granted: true, canAskAgain: true }, 'granted'],
+  [true, { status: 'undetermined', granted: false, canAskAgain: true }, 'undetermined'],
+  [true, { status: 'denied', granted: false, canAskAgain: true }, 'undetermined'],
+  [true, { status: 'denied', granted: false, canAskAgain: false }, 'denied'],
+  [false, { status: 'denied', granted: false, canAskAgain: false }, 'servicesOff'],
+])('services enabled %s and permission %j give access %s', async (isEnabled, permission, expectedAccess) => {
   jest.mocked(Location.hasServicesEnabledAsync).mockResolvedValue(isEnabled);
-  jest
-    .mocked(Location.getForegroundPermissionsAsync)
-    .mockResolvedValue({ status, granted: status === 'granted' });
+  jest.mocked(Location.getForegroundPermissionsAsync).mockResolvedValue(permission);
 
   expect(await createNativeLocation().getAccess()).toBe(expectedAccess);
 });

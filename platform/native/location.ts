@@ -22,9 +22,10 @@ export function createNativeLocation(): LocationProvider {
     async getAccess() {
       // iOS reports the permission as denied while location services are off, so they are checked first.
       if (!(await Location.hasServicesEnabledAsync())) return 'servicesOff';
-      const { granted, status } = await Location.getForegroundPermissionsAsync();
+      const { granted, canAskAgain } = await Location.getForegroundPermissionsAsync();
       if (granted) return 'granted';
-      return status === Location.PermissionStatus.UNDETERMINED ? 'undetermined' : 'denied';
+      // Android reports an expired "Only this time" grant as denied, although it would prompt again.
+      return canAskAgain ? 'undetermined' : 'denied';
     },
 
     async requestPermission() {
