@@ -36,12 +36,17 @@ const GENERIC_MIME_TYPES = [
   'application/octet-stream',
 ];
 
+/** Android's ".*" stops at the first dot and does not backtrack, so each number of dots needs a pattern. */
+function buildPathPatterns(extension: string): { pathPattern: string }[] {
+  return [1, 2, 3, 4].map((dotCount) => ({ pathPattern: '.*\\\\.'.repeat(dotCount) + extension }));
+}
+
 /** Only `npm run dev` sets DEVELOPMENT_API_URL. Every other build talks to its server over HTTPS. */
 function getApiUrl(): string | undefined {
-  const { API_URL, DEVELOPMENT_API_URL } = process.env;
-  if (API_URL && !API_URL.startsWith('https://'))
-    throw new Error(`API_URL must start with https://, got ${API_URL}`);
-  return API_URL || DEVELOPMENT_API_URL || undefined;
+  const apiUrl = process.env.API_URL;
+  if (apiUrl && !apiUrl.startsWith('https://'))
+    throw new Error(`API_URL must start with https://, got ${apiUrl}`);
+  return apiUrl || process.env.DEVELOPMENT_API_URL || undefined;
 }
 
 /** The token is readable in the installed app, so a secret token (sk.) is refused. */
@@ -96,6 +101,11 @@ const config: ExpoConfig = {
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      // react-native-tcp-socket needs it only to choose an interface for a client socket.
+      'android.permission.CHANGE_NETWORK_STATE',
+      // expo-secure-store brings these through androidx.biometric. No stored value requires authentication.
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
     ],
     intentFilters: [
       {
@@ -103,7 +113,6 @@ const config: ExpoConfig = {
         category: ['DEFAULT', 'BROWSABLE'],
         data: [
           { scheme: 'content' },
-          { scheme: 'file' },
           ...[...FILE_TYPES.map(({ mimeType }) => mimeType), ...GENERIC_MIME_TYPES].map((mimeType) => ({
             mimeType,
           })),
@@ -114,7 +123,7 @@ const config: ExpoConfig = {
         category: ['DEFAULT', 'BROWSABLE'],
         data: [
           { scheme: 'content', host: '*', mimeType: '*/*' },
-          ...FILE_TYPES.map(({ extension }) => ({ pathPattern: `.*\\\\.${extension}` })),
+          ...FILE_TYPES.flatMap(({ extension }) => buildPathPatterns(extension)),
         ],
       },
     ],
