@@ -8,7 +8,13 @@ export interface SnackbarMessage {
   action?: { title: string; onPress: () => void };
 }
 
-export const useSnackbarStore = create<{ message: SnackbarMessage | null }>(() => ({ message: null }));
+interface SnackbarState {
+  message: SnackbarMessage | null;
+  /** The points above the window's bottom edge that the top screen keeps free of messages. */
+  reservedHeight: number;
+}
+
+export const useSnackbarStore = create<SnackbarState>(() => ({ message: null, reservedHeight: 0 }));
 
 let lastMessageId = 0;
 

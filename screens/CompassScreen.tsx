@@ -3,35 +3,36 @@ import { useTranslation } from 'react-i18next';
 
 import { TargetCompass } from '../components/compass/TargetCompass';
 import { EmptyState } from '../components/ui/EmptyState';
-import { LoadingState } from '../components/ui/LoadingState';
+import { QueryState } from '../components/ui/QueryState';
 import { Screen } from '../components/ui/Screen';
-import { useTarget } from '../hooks/map/useTarget';
+import { useTargetQuery } from '../hooks/map/useTarget';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 
 export function CompassScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { target, isLoading, removeTarget } = useTarget();
+  const query = useTargetQuery();
 
-  if (target) return <TargetCompass target={target} onRemoveTarget={removeTarget} />;
+  if (query.data) return <TargetCompass target={query.data} />;
   return (
     <Screen title={t('compass.title')}>
-      {isLoading ? (
-        <LoadingState />
-      ) : (
-        <EmptyState
-          icon="explore"
-          title={t('compass.noTargetTitle')}
-          message={t('compass.noTargetMessage')}
-          actions={[
-            {
-              title: t('compass.chooseWaypoint'),
-              icon: 'place',
-              onPress: () => navigation.replace('Waypoints'),
-            },
-          ]}
-        />
-      )}
+      {/* After a failed read, an earlier "no target" may be out of date. */}
+      <QueryState query={{ ...query, data: query.isError ? undefined : query.data }}>
+        {() => (
+          <EmptyState
+            icon="explore"
+            title={t('compass.noTargetTitle')}
+            message={t('compass.noTargetMessage')}
+            actions={[
+              {
+                title: t('compass.chooseWaypoint'),
+                icon: 'place',
+                onPress: () => navigation.replace('Waypoints'),
+              },
+            ]}
+          />
+        )}
+      </QueryState>
     </Screen>
   );
 }

@@ -29,6 +29,7 @@ import { useMapPress } from '../hooks/map/useMapPress';
 import { useMapSearch } from '../hooks/map/useMapSearch';
 import { useSelectionReveal } from '../hooks/map/useSelectionReveal';
 import { useStyleFallback } from '../hooks/map/useStyleFallback';
+import { useSnackbarInset } from '../hooks/useSnackbarInset';
 import type { MapViewHandle } from '../platform/map';
 import { createThemedStyles, spacing } from '../style/theme';
 import type { ScreenProps } from '../types/navigation';
@@ -59,6 +60,7 @@ export function MapScreen({ route }: ScreenProps<'Map'>): ReactElement {
   useLocationAccessPolling();
 
   const isUncovered = !search.isOpen && selectedWaypointId === null;
+  useSnackbarInset(isUncovered ? cardsHeight : 0);
   const openProviderSheet = (): void => setIsProviderSheetOpen(true);
 
   return (

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Waypoint } from '../../database/schema/waypoints';
 import { useWaypointDetail } from '../../hooks/detail/useWaypointDetail';
+import { useTarget } from '../../hooks/map/useTarget';
 import { useExternalNavigation } from '../../hooks/navigation/useExternalNavigation';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { getDisplayCoordinates, getDisplayName } from '../../services/waypoints/derivedColumns';
@@ -18,12 +19,12 @@ import { CompassGuidance } from './CompassGuidance';
 
 interface TargetCompassProps {
   target: Waypoint;
-  onRemoveTarget: () => void;
 }
 
-export function TargetCompass({ target, onRemoveTarget }: TargetCompassProps): ReactElement {
+export function TargetCompass({ target }: TargetCompassProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const { removeTarget } = useTarget();
   const navigateExternally = useExternalNavigation();
   // A stage or a final is logged, and has its hint, under its cache.
   const cache = useWaypointDetail(target.parentId ?? target.id).data;
@@ -45,7 +46,7 @@ export function TargetCompass({ target, onRemoveTarget }: TargetCompassProps): R
           icon: 'directions',
           onPress: () => navigateExternally(destination, name),
         },
-        { title: t('compass.removeTarget'), icon: 'near-me-disabled', onPress: onRemoveTarget },
+        { title: t('compass.removeTarget'), icon: 'near-me-disabled', onPress: removeTarget },
       ]}
       footer={cache?.waypoint.kind === 'cache' && <QuickLogButtons waypointId={cache.waypoint.id} />}
     >

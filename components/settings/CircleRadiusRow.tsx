@@ -2,6 +2,7 @@ import Slider from '@react-native-community/slider';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useDebouncedCallback } from 'use-debounce';
 
 import { useSettings, useUpdateSettings } from '../../hooks/useSettings';
 import { sizes, spacing, useTheme } from '../../style/theme';
@@ -10,18 +11,32 @@ import { formatDistance } from '../../utils/formatting';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Row';
 
+const SAVE_DELAY_MS = 300;
+
 export function CircleRadiusRow(): ReactElement {
   const { t } = useTranslation();
   const { colours } = useTheme();
   const { circleRadiusM, units } = useSettings();
   const updateSettings = useUpdateSettings();
-  // The label follows the thumb, and the setting is written when the thumb is released.
+  // The label follows the thumb until the setting has been written.
   const [draggedRadiusM, setDraggedRadiusM] = useState<number | null>(null);
+  if (draggedRadiusM === circleRadiusM) setDraggedRadiusM(null);
   const radiusM = draggedRadiusM ?? circleRadiusM;
 
-  function saveRadius(newRadiusM: number): void {
-    setDraggedRadiusM(newRadiusM);
-    updateSettings({ circleRadiusM: Math.round(newRadiusM) });
+  // A screen reader changes the value with no onSlidingComplete event.
+  const saveRadius = useDebouncedCallback(
+    (newRadiusM: number) => updateSettings({ circleRadiusM: newRadiusM }),
+    SAVE_DELAY_MS,
+  );
+
+  function changeRadius(newRadiusM: number): void {
+    setDraggedRadiusM(Math.round(newRadiusM));
+    saveRadius(Math.round(newRadiusM));
+  }
+
+  function commitRadius(newRadiusM: number): void {
+    changeRadius(newRadiusM);
+    saveRadius.flush();
   }
 
   return (
@@ -29,14 +44,14 @@ export function CircleRadiusRow(): ReactElement {
       <Row icon="radar" title={t('settings.circles.radius')} value={formatDistance(radiusM, units)} />
       <View style={styles.controls}>
         <Slider
-          aria-label={t('settings.circles.radius')}
+          accessibilityLabel={t('settings.circles.radius')}
           aria-valuenow={radiusM}
           minimumValue={CIRCLE_RADIUS_RANGE_M.min}
           maximumValue={CIRCLE_RADIUS_RANGE_M.max}
           step={1}
           value={circleRadiusM}
-          onValueChange={setDraggedRadiusM}
-          onSlidingComplete={saveRadius}
+          onValueChange={changeRadius}
+          onSlidingComplete={commitRadius}
           minimumTrackTintColor={colours.primary}
           maximumTrackTintColor={colours.iconMuted}
           thumbTintColor={colours.primary}
@@ -49,7 +64,7 @@ export function CircleRadiusRow(): ReactElement {
             radius: formatDistance(DEFAULT_CIRCLE_RADIUS_M, units),
           })}
           isDisabled={radiusM === DEFAULT_CIRCLE_RADIUS_M}
-          onPress={() => saveRadius(DEFAULT_CIRCLE_RADIUS_M)}
+          onPress={() => commitRadius(DEFAULT_CIRCLE_RADIUS_M)}
         />
       </View>
     </View>

@@ -9,7 +9,12 @@ export function LoadingState(): ReactElement {
   const { colours } = useTheme();
   return (
     <View style={styles.container}>
-      <ActivityIndicator size="large" color={colours.primary} aria-label={t('common.loading')} />
+      <ActivityIndicator
+        size="large"
+        color={colours.primary}
+        accessible
+        accessibilityLabel={t('common.loading')}
+      />
     </View>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useScrollToFocusedInput } from '../../hooks/useScrollToFocusedInput';
 import { spacing } from '../../style/theme';
 
 interface ScrollContentProps {
@@ -12,8 +13,10 @@ interface ScrollContentProps {
 
 export function ScrollContent({ children, isEdgeToEdge }: ScrollContentProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
+  const scrollViewRef = useScrollToFocusedInput();
   return (
     <ScrollView
+      ref={scrollViewRef}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[!isEdgeToEdge && styles.padded, { paddingBottom: spacing.lg + bottom }]}
     >

@@ -10,6 +10,7 @@ import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackButton } from '../../hooks/useBackButton';
+import { useScrollToFocusedInput } from '../../hooks/useScrollToFocusedInput';
 import { spacing } from '../../style/theme';
 import { Footer } from './Footer';
 import { IconButton } from './IconButton';
@@ -48,6 +49,7 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const sheetRef = useRef<BottomSheet>(null);
+  const scrollViewRef = useScrollToFocusedInput();
   const [isMounted, setIsMounted] = useState(isOpen);
   if (isOpen && !isMounted) setIsMounted(true);
   useBackButton(isOpen, onClose);
@@ -79,6 +81,9 @@ export function Sheet({
     <Portal>
       <View
         aria-modal
+        // React Native's View does not pass aria-modal to iOS.
+        accessibilityViewIsModal
+        onAccessibilityEscape={onClose}
         role="dialog"
         aria-label={title}
         style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
@@ -97,7 +102,7 @@ export function Sheet({
           onClose={() => isOpen && onClose()}
         >
           {footer ? header : null}
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <BottomSheetScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
             {footer ? null : header}
             <View
               style={[

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { Switch as NativeSwitch, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Switch as PaperSwitch } from 'react-native-paper';
 
 import { spacing, useTheme } from '../../style/theme';
 
@@ -13,13 +14,13 @@ interface SwitchProps {
 export function Switch({ label, isOn, onChange, isDisabled }: SwitchProps): ReactElement {
   const { colours } = useTheme();
   return (
-    <NativeSwitch
-      aria-label={label}
+    <PaperSwitch
+      // React Native maps aria-label only for View, Text, TextInput and Pressable.
+      accessibilityLabel={label}
       value={isOn}
       onValueChange={onChange}
       disabled={isDisabled}
-      trackColor={{ true: colours.success, false: colours.iconMuted }}
-      thumbColor={colours.onAction}
+      color={colours.success}
       style={styles.switch}
     />
   );

@@ -56,7 +56,7 @@ export function TextField({
         ]}
       />
       {error ? (
-        <Text role="alert" variant="subhead" colour="dangerText">
+        <Text role="alert" accessibilityLiveRegion="polite" variant="subhead" colour="dangerText">
           {error}
         </Text>
       ) : null}

@@ -1,3 +1,5 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
 import type { Waypoint } from '../../database/schema/waypoints';
 import { useServiceMutation } from '../useServiceMutation';
 import { useServiceQuery } from '../useServiceQuery';
@@ -10,12 +12,16 @@ export interface TargetControls {
   removeTarget(): void;
 }
 
-export function useTarget(): TargetControls {
-  const query = useServiceQuery({
+export function useTargetQuery(): UseQueryResult<Waypoint | null> {
+  return useServiceQuery({
     key: ['target'],
     topics: ['target', 'waypoints'],
     load: (services) => services.target.get(),
   });
+}
+
+export function useTarget(): TargetControls {
+  const query = useTargetQuery();
   const setTarget = useServiceMutation((services, waypointId: string) =>
     services.target.set(waypointId),
   ).mutate;

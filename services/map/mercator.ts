@@ -35,7 +35,7 @@ export function getMetresPerPoint(lat: number, zoom: number): number {
 }
 
 /** Takes the shorter way round the world. */
-export function getScreenOffset(from: Coordinates, to: Coordinates, zoom: number): ScreenOffset {
+function getScreenOffset(from: Coordinates, to: Coordinates, zoom: number): ScreenOffset {
   const worldPoints = WORLD_POINTS * 2 ** zoom;
   return {
     x: (normalizeLongitude(to.lon - from.lon) / 360) * worldPoints,

@@ -1,7 +1,10 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter, StyleSheet } from 'react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
+import { showMessage } from '../../contexts/snackbarStore';
 import { createFakeLocation } from '../../dev/fakes/fakeLocation';
+import { UserFacingError } from '../../services/errors';
 import { closeApp, createAppAdapters, enterText, openScreen, press, renderApp } from '../support/app';
 import { insertWaypoint } from '../support/waypoints';
 
@@ -39,6 +42,16 @@ describe('the compass', () => {
     await openCompass(createAppAdapters({ location: createFakeLocation({ heading: null }) }));
 
     expect(await screen.findByText(/This phone has no compass/)).toBeOnTheScreen();
+  });
+
+  test('shows the error when the target cannot be read', async () => {
+    const services = await renderApp();
+    jest.spyOn(services.target, 'get').mockRejectedValue(new UserFacingError('The target is unreadable.'));
+
+    await openScreen('Compass');
+    await act(async () => services.context.changes.publish('target'));
+
+    expect(await screen.findByText('The target is unreadable.')).toBeOnTheScreen();
   });
 
   test('reveals the hint on request', async () => {
@@ -115,4 +128,25 @@ describe('a tile server', () => {
     await screen.findByText('Map provider');
     expect(screen.queryByText('Offline maps')).not.toBeOnTheScreen();
   });
+});
+
+test('a circle radius that a screen reader sets is saved', async () => {
+  const services = await renderApp();
+  await openScreen('Settings');
+
+  fireEvent(await screen.findByLabelText('Circle radius'), 'valueChange', 200);
+
+  await waitFor(async () => expect(await services.settings.get()).toMatchObject({ circleRadiusM: 200 }));
+});
+
+test('a message appears above the keyboard', async () => {
+  await renderApp();
+  await act(async () => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 300 } }));
+
+  await act(async () => showMessage('Saved.'));
+
+  const margins = screen
+    .getAllByTestId(/^snackbar/)
+    .map(({ props }) => StyleSheet.flatten(props.style).marginBottom);
+  expect(margins).toContain(384);
 });
