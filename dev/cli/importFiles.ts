@@ -5,6 +5,7 @@ import path from 'node:path';
 import { eq } from 'drizzle-orm';
 
 import { type Job, jobs } from '../../database/schema/jobs';
+import type { ServiceAdapters } from '../../platform/PlatformAdapters';
 import { type Services, startServices } from '../../services/startServices';
 import { createNodeAdapters } from '../node/createNodeAdapters';
 import { toExternalFile } from '../node/nodeFileStorage';
@@ -14,12 +15,11 @@ export type JobSummary = Pick<Job, 'state' | 'added' | 'updated' | 'failed' | 'e
 /** Calls callback with services on a new storage directory, and deletes it afterwards. */
 export async function withTemporaryServices<T>(
   callback: (services: Services, storageDirectory: string) => Promise<T>,
-  prepareStorage?: (storageDirectory: string) => void,
+  createAdapters: (storageDirectory: string) => ServiceAdapters = createNodeAdapters,
 ): Promise<T> {
   const storageDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'findline-'));
   try {
-    prepareStorage?.(storageDirectory);
-    const services = await startServices(createNodeAdapters(storageDirectory));
+    const services = await startServices(createAdapters(storageDirectory));
     return await callback(services, storageDirectory).finally(services.stop);
   } finally {
     fs.rmSync(storageDirectory, { recursive: true, force: true });

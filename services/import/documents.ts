@@ -3,7 +3,8 @@ import type { FileReader, FileStorage } from '../../platform/files';
 import { yieldToEventLoop } from './eventLoop';
 import { isZipFile, listZipEntries, readZipEntry, type ZipEntry } from './zipEntries';
 
-const CHUNK_BYTES = 64 * 1024;
+/** A larger chunk decodes to a string that V8 allocates as a large object, which is slow. */
+const CHUNK_BYTES = 32 * 1024;
 /** The resource forks that macOS adds to a ZIP have the extension of the file that they describe. */
 const MACOS_ENTRY_PATTERN = /(^|\/)(__MACOSX\/|\._)/;
 
@@ -13,7 +14,7 @@ export interface SourceDocument {
   entryName: string | null;
   /** In bytes, after unzipping. It is an estimate for the last entry of a truncated ZIP. */
   size: number;
-  /** Each call reads from the start, in chunks of at most 64 KB. */
+  /** Each call reads from the start, in chunks of at most CHUNK_BYTES. */
   readBytes(): AsyncIterable<Uint8Array>;
   /** As readBytes, but a damaged ZIP entry of up to MAX_BUFFERED_ENTRY_BYTES throws before its first chunk. */
   readVerifiedBytes(): AsyncIterable<Uint8Array>;

@@ -13,7 +13,7 @@ import { readTextChunks } from './textChunks';
 
 const CHILD_DOCUMENT_PATTERN = /-wpts\.gpx$/i;
 
-interface Findings {
+interface ReadResult {
   hasTracks: boolean;
   /** Messages for the user. An error fails the job, and a warning does not. */
   errors: string[];
@@ -32,27 +32,27 @@ async function readDocuments(
   documents: SourceDocument[],
   writer: BatchWriter,
   signal: AbortSignal,
-): Promise<Findings> {
-  const findings: Findings = { hasTracks: false, errors: [], warnings: [] };
+): Promise<ReadResult> {
+  const result: ReadResult = { hasTracks: false, errors: [], warnings: [] };
   let byteCount = 0;
   for (const document of sortChildrenLast(documents)) {
-    const describe = (message: string): string =>
+    const prefixEntryName = (message: string): string =>
       documents.length > 1 ? t('import.errors.inZipEntry', { name: document.entryName, message }) : message;
     try {
-      const chunks = readTextChunks(document, (warning) => findings.warnings.push(describe(warning)));
+      const chunks = readTextChunks(document, (warning) => result.warnings.push(prefixEntryName(warning)));
       for await (const part of readGpx(chunks)) {
-        if (signal.aborted) return findings;
-        findings.hasTracks ||= part.hasTracks;
+        if (signal.aborted) return result;
+        result.hasTracks ||= part.hasTracks;
         await writer.add(part, byteCount + part.byteCount);
       }
     } catch (error) {
       if (!(error instanceof UserFacingError)) throw error;
-      findings.errors.push(describe(error.message));
+      result.errors.push(prefixEntryName(error.message));
     }
     await writer.flush();
     byteCount += document.size;
   }
-  return findings;
+  return result;
 }
 
 /** Imports a stored GPX file or ZIP. Returns whether it had any waypoint or track. */

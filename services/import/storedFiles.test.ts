@@ -1,4 +1,7 @@
+import fs from 'node:fs';
+
 import { formatCache, formatGpx } from '../../dev/demo/pocketQueryXml';
+import { createNodeAdapters } from '../../dev/node/createNodeAdapters';
 import { toExternalFile } from '../../dev/node/nodeFileStorage';
 import {
   importFixture,
@@ -8,6 +11,7 @@ import {
   waitForJob,
 } from '../../tests/support/imports';
 import {
+  createTemporaryDirectory,
   createTestServices,
   getFixturePath,
   restartServices,
@@ -170,6 +174,34 @@ test('a file that is deleted during its import stays deleted, and its waypoints 
 
   expect(job).toMatchObject({ state: 'done', added: 900 });
   expect([await services.files.list(), await listCopies()]).toEqual([[], []]);
+});
+
+describe('an import that is killed inside a transaction', () => {
+  // A killed process leaves the files as they are at that moment, so the app restarts on a copy of them.
+  beforeEach(async () => {
+    const [directory, copyDirectory] = [createTemporaryDirectory(), createTemporaryDirectory()];
+    services = await createTestServices(createNodeAdapters(directory));
+    const driver = await services.context.runExclusive(async (sqlDriver) => sqlDriver);
+    const { executeScript } = driver;
+    let commitCount = 0;
+    jest.spyOn(driver, 'executeScript').mockImplementation((script) => {
+      if (script === 'COMMIT' && ++commitCount === 2)
+        fs.cpSync(directory, copyDirectory, { recursive: true });
+      return executeScript(script);
+    });
+    await importRecords(services, MANY_RECORDS);
+    services = await createTestServices(createNodeAdapters(copyDirectory));
+  });
+
+  test('is shown as failed, with the cause', async () => {
+    expect(await services.jobs.list()).toMatchObject([
+      { state: 'failed', error: expect.stringContaining('closed before this finished') },
+    ]);
+  });
+
+  test('is completed by importing the stored file', async () => {
+    expect(await importStoredFile()).toMatchObject({ state: 'done', added: 650, updated: 250 });
+  });
 });
 
 test('a job that is cancelled in the queue leaves no copy', async () => {

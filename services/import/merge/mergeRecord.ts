@@ -1,11 +1,12 @@
 import type { WaypointDetails } from '../../../database/schema/listings';
+import type { Waypoint } from '../../../database/schema/waypoints';
 import type { ImportedWaypoint } from '../../../types/importedWaypoint';
 import type { CacheAttribute } from '../../../types/waypoint';
 import { toCoordinates } from '../../../utils/coordinates';
 import { getSourceId } from '../sourceFromCode';
 import { formatRecentLogs, mergeLogs } from './mergeLogs';
 import { isSamePosition } from './positions';
-import type { Draft, WaypointRow } from './storedRecords';
+import type { Draft } from './storedRecords';
 
 export interface MergeTimes {
   /** When the origin produced the imported records. */
@@ -14,10 +15,10 @@ export interface MergeTimes {
 }
 
 type ImportedPositions = Pick<ImportedWaypoint, 'coordinates' | 'correctedCoordinates'>;
-type PositionColumns = Pick<WaypointRow, 'lat' | 'lon' | 'correctedLat' | 'correctedLon'>;
+type PositionColumns = Pick<Waypoint, 'lat' | 'lon' | 'correctedLat' | 'correctedLon'>;
 
 /** Whether an import of listedAt may overwrite row. Otherwise it only fills empty fields. */
-function isImportCurrent(row: WaypointRow, listedAt: Date): boolean {
+function isImportCurrent(row: Waypoint, listedAt: Date): boolean {
   return !row.isUserCreated && (row.listedAt === null || listedAt.getTime() >= row.listedAt.getTime());
 }
 
@@ -27,7 +28,7 @@ function chooseValue<T>(stored: T | null, imported: T | null, isCurrent: boolean
 }
 
 /** A custom position corrects the stored original one. With none stored, it takes the original's role. */
-function resolveCustomCoordinates(row: WaypointRow, imported: ImportedWaypoint): ImportedPositions {
+function resolveCustomCoordinates(row: Waypoint, imported: ImportedWaypoint): ImportedPositions {
   const { coordinates, correctedCoordinates, hasCustomCoordinates } = imported;
   if (!hasCustomCoordinates || correctedCoordinates) return imported;
   const storedOriginal = toCoordinates(row.lat, row.lon);
@@ -36,7 +37,7 @@ function resolveCustomCoordinates(row: WaypointRow, imported: ImportedWaypoint):
     : imported;
 }
 
-function mergePosition(row: WaypointRow, imported: ImportedPositions, isCurrent: boolean): PositionColumns {
+function mergePosition(row: Waypoint, imported: ImportedPositions, isCurrent: boolean): PositionColumns {
   const storedOriginal = toCoordinates(row.lat, row.lon);
   const storedCorrected = toCoordinates(row.correctedLat, row.correctedLon);
   // A pocket query gives a solved cache's corrected position as its only position, without saying so.
@@ -125,6 +126,14 @@ export function createDraft(id: string, imported: ImportedWaypoint, now: Date): 
       customName: null,
       isCorrectedByUser: false,
       isUserCreated: false,
+      displayLat: null,
+      displayLon: null,
+      unitX: null,
+      unitY: null,
+      unitZ: null,
+      quadkey: null,
+      sortName: '',
+      searchText: '',
       listedAt: null,
       updatedAt: now,
     },

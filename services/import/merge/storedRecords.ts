@@ -12,19 +12,19 @@ import type { Coordinates } from '../../../types/geo';
 import type { ImportedWaypoint } from '../../../types/importedWaypoint';
 import type { SqlDriver } from '../../../types/sql';
 import { isInIdSet } from '../../waypoints/conditions';
-import { computeDerivedColumns, type DerivedColumns } from '../../waypoints/derivedColumns';
+import { computeDerivedColumns } from '../../waypoints/derivedColumns';
 import { yieldToEventLoop } from '../eventLoop';
 import { POSITION_TOLERANCE_DEGREES } from './positions';
 import { upsertRows } from './upsertRows';
 
 const CELLS_PER_DEGREE = 10_000;
 
-export type WaypointRow = Omit<Waypoint, keyof DerivedColumns>;
 /** id is null until the log is stored. */
 export type LogRow = Omit<ListingLog, 'id'> & { id: number | null };
 
 export interface WaypointRecord {
-  row: WaypointRow;
+  /** Its derived columns are stale until saveDrafts computes them. */
+  row: Waypoint;
   details: WaypointDetails;
   logs: LogRow[];
 }
