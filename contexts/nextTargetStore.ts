@@ -4,7 +4,7 @@ import type { NextTarget } from '../services/logs/nextTarget';
 
 export interface NextTargetOfferState extends NextTarget {
   /** The offer applies while this waypoint is the target. */
-  loggedWaypointId: string;
+  targetId: string;
 }
 
 export const useNextTargetStore = create<{ offer: NextTargetOfferState | null }>(() => ({ offer: null }));

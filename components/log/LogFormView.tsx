@@ -98,7 +98,7 @@ export function LogFormView({ title, form }: LogFormViewProps): ReactElement {
         />
         <Divider />
         <View style={styles.block}>
-          {log?.status === 'failed' && log.error && (
+          {log?.status === 'failed' && !!log.error && (
             <Banner icon="error-outline" tone="danger" message={log.error} />
           )}
           {isRestored && (

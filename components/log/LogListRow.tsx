@@ -78,7 +78,7 @@ export function LogListRow(props: LogListRowProps): ReactElement {
             </Text>
           )}
         </Row>
-        {remark && (
+        {!!remark && (
           <View style={styles.remark}>
             <Text variant="subhead" colour={isFailed ? 'dangerText' : 'warningText'}>
               {remark}

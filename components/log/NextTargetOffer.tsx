@@ -20,7 +20,7 @@ export function NextTargetOffer(): ReactElement | null {
   const { units } = useSettings();
   const { target, setTarget } = useTarget();
   const offer = useNextTargetStore((state) => state.offer);
-  if (!offer || offer.loggedWaypointId !== target?.id) return null;
+  if (!offer || offer.targetId !== target?.id) return null;
 
   const name = getDisplayName(offer.waypoint);
   return (

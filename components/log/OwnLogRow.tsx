@@ -1,9 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { Log } from '../../database/schema/logs';
 import { useLogEntries } from '../../hooks/logs/useLogQueries';
 import { isSendable } from '../../services/logs/sendRules';
+import { spacing } from '../../style/theme';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 import { LogMenu } from './LogMenu';
@@ -21,6 +23,7 @@ export function OwnLogRow({ log }: OwnLogRowProps): ReactElement {
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const entry = useLogEntries([log.id]).data?.[0];
   const title = t(`common.logTypes.${log.type}`);
+  const error = log.status === 'failed' ? log.error : null;
   return (
     <>
       <Row
@@ -29,14 +32,17 @@ export function OwnLogRow({ log }: OwnLogRowProps): ReactElement {
         leading={<LogTypeIcon type={log.type} />}
         accessory={<LogStatusBadge log={log} />}
         onPress={() => setIsMenuOpen(true)}
-      >
-        {log.text !== '' && <Text variant="subhead">{log.text}</Text>}
-        {log.status === 'failed' && (
-          <Text variant="subhead" colour="dangerText">
-            {log.error}
-          </Text>
-        )}
-      </Row>
+      />
+      {(log.text !== '' || !!error) && (
+        <View style={styles.content}>
+          {log.text !== '' && <Text>{log.text}</Text>}
+          {!!error && (
+            <Text variant="subhead" colour="dangerText">
+              {error}
+            </Text>
+          )}
+        </View>
+      )}
       <LogMenu
         log={log}
         title={title}
@@ -47,3 +53,7 @@ export function OwnLogRow({ log }: OwnLogRowProps): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md, gap: spacing.xs },
+});

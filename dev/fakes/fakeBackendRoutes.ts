@@ -4,6 +4,7 @@ import { createFakeSources } from './fakeBackendData';
 
 const PAGE_SIZE = 50;
 const CODE_LIFETIME_SECONDS = 600;
+const MAX_WRONG_CODE_COUNT = 5;
 export const FAKE_PASSWORD = 'fake-password';
 
 export class FakeRefusal extends Error {
@@ -35,7 +36,7 @@ interface FakeUser {
 
 export interface FakeBackendState {
   /** The last emailed code, by address. */
-  codes: Map<string, { code: string; expiresAt: number }>;
+  codes: Map<string, { code: string; expiresAt: number; wrongCodeCount: number }>;
   users: Map<string, FakeUser>;
   sessions: Map<string, FakeUser>;
   /** The listings, by source id. */
@@ -67,6 +68,7 @@ function requestCode(state: FakeBackendState, { email }: ApiSchemas['CodeRequest
   state.codes.set(email, {
     code: createRandomDigits(6),
     expiresAt: Date.now() + CODE_LIFETIME_SECONDS * 1000,
+    wrongCodeCount: 0,
   });
   return { expiresInSeconds: CODE_LIFETIME_SECONDS, resendAfterSeconds: 30 };
 }
@@ -76,10 +78,11 @@ function verifyCode(
   { email, code }: ApiSchemas['VerifyRequest'],
 ): ApiSchemas['Session'] {
   const issued = state.codes.get(email);
-  if (!issued || issued.expiresAt < Date.now()) {
+  if (!issued || issued.expiresAt < Date.now() || issued.wrongCodeCount >= MAX_WRONG_CODE_COUNT) {
     throw new FakeRefusal(400, 'codeExpired', 'That code no longer works. Ask for a new one.');
   }
   if (issued.code !== code) {
+    issued.wrongCodeCount++;
     throw new FakeRefusal(400, 'codeInvalid', 'That code is not right. Check the email and try again.');
   }
   state.codes.delete(email);
@@ -141,28 +144,53 @@ function getCachesByCode(caches: ApiSchemas['Cache'][], codes: string[]): ApiSch
   return { caches: matches, failedCodes: [], missingCodes };
 }
 
+function assertConnected({ status }: ApiSchemas['Source']): void {
+  if (status === 'notConnected') {
+    throw new FakeRefusal(
+      401,
+      'sourceNotConnected',
+      'This service is not connected. Connect it in Accounts.',
+    );
+  }
+  if (status === 'error') {
+    throw new FakeRefusal(401, 'sourceRevoked', 'The service ended this connection. Connect it again.');
+  }
+}
+
+function serializeLogContent({
+  cacheCode,
+  type,
+  loggedAt,
+  text,
+  favourite,
+}: ApiSchemas['LogRequest']): string {
+  return JSON.stringify([cacheCode, type, loggedAt, text, favourite]);
+}
+
+/** A posted log gets its receipt whichever account is connected by now. */
 function submitLog(
   state: FakeBackendState,
   user: FakeUser,
   source: ApiSchemas['Source'],
   log: ApiSchemas['LogRequest'],
 ): ApiSchemas['LogReceipt'] {
-  if (log.accountId !== source.account?.id) {
-    throw new FakeRefusal(
-      409,
-      'accountMismatch',
-      'This log was written for another account at this service.',
-    );
-  }
   const postedLog = user.submissions.get(log.id) ?? log;
   if (postedLog === log) {
+    assertConnected(source);
+    if (log.accountId !== source.account?.id) {
+      throw new FakeRefusal(
+        409,
+        'accountMismatch',
+        'This log was written for another account at this service.',
+      );
+    }
     user.submissions.set(log.id, log);
     state.postedLogs.push(log);
   }
   return {
     id: log.id,
     remoteId: `GL${state.postedLogs.indexOf(postedLog) + 1}`,
-    matchesRequest: JSON.stringify(postedLog) === JSON.stringify(log),
+    matchesRequest: serializeLogContent(postedLog) === serializeLogContent(log),
   };
 }
 
@@ -177,14 +205,12 @@ function handleSourceRequest(state: FakeBackendState, user: FakeUser, request: F
   if (route === 'POST /connect/complete') return attachAccount(source, state.upstreamUsername);
   if (route === 'DELETE /')
     return void Object.assign(source, { status: 'notConnected', account: null, tokenRef: null });
+  if (route === 'POST /logs') return submitLog(state, user, source, body as ApiSchemas['LogRequest']);
 
-  if (source.status !== 'connected') {
-    throw new FakeRefusal(401, 'sourceRevoked', 'The service ended this connection. Connect it again.');
-  }
+  assertConnected(source);
   const caches = state.caches[source.id] ?? [];
   if (route === 'GET /caches') return searchCaches(caches, parameters);
   if (route === 'GET /caches/by-code') return getCachesByCode(caches, parameters.codes?.split(',') ?? []);
-  if (route === 'POST /logs') return submitLog(state, user, source, body as ApiSchemas['LogRequest']);
   throw new FakeRefusal(404, 'notFound', 'No route has this path.');
 }
 

@@ -1,5 +1,5 @@
 import { type FormikErrors, useFormik } from 'formik';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MAX_LOG_TEXT_LENGTH } from '../../config/logs';
@@ -8,6 +8,7 @@ import { getFormTime, isSentOnSave, type LogForm } from '../../services/logs/log
 import { findMissingFields } from '../../services/logs/sendRules';
 import type { LogFormValues } from '../../types/log';
 import { useAppNavigation } from '../useAppNavigation';
+import { useDiscardConfirmation } from '../useDiscardConfirmation';
 import { useServiceMutation } from '../useServiceMutation';
 import { useServices } from '../useServices';
 
@@ -24,12 +25,16 @@ export function useLogForm(form: LogForm): LogFormControls {
   const { t } = useTranslation();
   const { logForms, logTemplates } = useServices();
   const navigation = useAppNavigation();
+  // On a full disk the text exists only on this screen.
+  const [hasStorageError, setHasStorageError] = useState(false);
+  const markSaved = useDiscardConfirmation(hasStorageError);
 
   const save = useServiceMutation(
     (_services, { values, isDraft }: { values: LogFormValues; isDraft: boolean }) =>
       logForms.save(form, values, { isDraft }),
     {
       onSuccess(status) {
+        markSaved();
         showMessage(t(status === 'pending' ? 'logs.form.savedPending' : 'logs.form.savedLocal'));
         navigation.goBack();
       },
@@ -54,7 +59,13 @@ export function useLogForm(form: LogForm): LogFormControls {
 
   const { values } = formik;
   useEffect(() => {
-    logForms.storeUnsaved(form, values).catch(showError);
+    logForms.storeUnsaved(form, values).then(
+      () => setHasStorageError(false),
+      (error: unknown) => {
+        setHasStorageError(true);
+        showError(error);
+      },
+    );
   }, [logForms, form, values]);
 
   return {

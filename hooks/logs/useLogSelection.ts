@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { showError } from '../../contexts/snackbarStore';
@@ -20,7 +21,7 @@ export function useLogSelection(group: LogGroup): LogSelectionControls {
   const { logs } = useServices();
   const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
   const stop = (): void => setSelectedIds(null);
-  useBackButton(selectedIds !== null, stop);
+  useBackButton(useIsFocused() && selectedIds !== null, stop);
 
   return {
     selectedIds,

@@ -2,7 +2,7 @@ import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useTranslation } from 'react-i18next';
 
 import { useFilterStore } from '../../contexts/filterStore';
-import { setNextTargetOffer } from '../../contexts/nextTargetStore';
+import { type NextTargetOfferState, setNextTargetOffer } from '../../contexts/nextTargetStore';
 import { showError, showMessage } from '../../contexts/snackbarStore';
 import { reportError } from '../../services/errors';
 import type { QuickLogResult } from '../../services/logs/logService';
@@ -15,7 +15,7 @@ type QuickLogType = Exclude<LogType, 'note'>;
 /** Returns the function that stores a one-tap draft and offers the next target. */
 export function useQuickLog(waypointId: string): (type: QuickLogType) => void {
   const { t } = useTranslation();
-  const { logs } = useServices();
+  const { logs, target } = useServices();
   const navigation = useAppNavigation();
 
   async function undoLog(result: QuickLogResult): Promise<void> {
@@ -24,8 +24,19 @@ export function useQuickLog(waypointId: string): (type: QuickLogType) => void {
     showMessage(t('logs.quick.undone'));
   }
 
+  /** The target can be a child of the logged cache, such as its final, and the user stands there. */
+  async function findOffer(): Promise<NextTargetOfferState | null> {
+    const current = await target.get();
+    if (!current || (current.parentId ?? current.id) !== waypointId) return null;
+    const nextTarget = await logs.findNextTarget(current.id, useFilterStore.getState().filter);
+    return nextTarget && { ...nextTarget, targetId: current.id };
+  }
+
   async function logQuickly(type: QuickLogType): Promise<void> {
+    // After the write, this search would wait behind every query that the write invalidates.
+    const offer = await findOffer().catch((error: unknown) => void reportError(error));
     const result = await logs.logQuickly(waypointId, type);
+    if (offer) setNextTargetOffer(offer);
     if (result.isNew) {
       notificationAsync(NotificationFeedbackType.Success).catch(reportError);
       showMessage(t(`logs.quick.${type}`), {
@@ -38,8 +49,6 @@ export function useQuickLog(waypointId: string): (type: QuickLogType) => void {
         onPress: () => navigation.push('LogVisit', { waypointId, logId: result.logId }),
       });
     }
-    const nextTarget = await logs.findNextTarget(waypointId, useFilterStore.getState().filter);
-    setNextTargetOffer(nextTarget && { ...nextTarget, loggedWaypointId: waypointId });
   }
 
   return (type) => void logQuickly(type).catch(showError);

@@ -1,4 +1,5 @@
 import { AxiosError } from 'axios';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { z } from 'zod';
 
 import { DEFAULT_RETRY_AFTER_MS, MAX_RETRY_AFTER_MS } from '../../config/backend';
@@ -51,7 +52,9 @@ export function convertAxiosError({ code: axiosCode, response }: AxiosError): Ba
   const code = (body?.code ?? null) as BackendError['code'];
   const message = body?.message ?? t('accounts.errors.serverError', { status: response.status });
   if (response.status === 429) {
-    return new BackendError('rateLimited', message, code, parseRetryAfterMs(response.headers['retry-after']));
+    const retryAfterMs = parseRetryAfterMs(response.headers['retry-after']);
+    const delay = formatDistanceStrict(retryAfterMs, 0, { roundingMethod: 'ceil' });
+    return new BackendError('rateLimited', t('accounts.errors.rateLimited', { delay }), code, retryAfterMs);
   }
   if (response.status >= 500) return new BackendError('serverError', message, code);
   if (!body) return createUnreachableError();

@@ -73,7 +73,12 @@ export function createBackendClient(
         url: '/caches/by-code',
         params: { codes: codes.join(',') },
       }),
-    submitLog: (source: SourceAddress, data: ApiSchemas['LogRequest']) =>
-      sendSourceRequest<ApiSchemas['LogReceipt']>(source, { method: 'post', url: '/logs', data }),
+    async submitLog(source: SourceAddress, data: ApiSchemas['LogRequest']) {
+      const config = { method: 'post', url: '/logs', data };
+      const receipt = await sendSourceRequest<ApiSchemas['LogReceipt'] | null>(source, config);
+      // A proxy's empty success would otherwise mark a log as sent that nobody posted.
+      if (!receipt?.remoteId) throw createUnreachableError();
+      return receipt;
+    },
   };
 }

@@ -1,14 +1,20 @@
-import { and, eq, inArray, isNull, or, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNull, not, or, type SQL } from 'drizzle-orm';
 
 import type { Database } from '../../database/connection';
 import { logs } from '../../database/schema/logs';
 import type { LogGroup } from '../../types/log';
 import { updateLog } from './logAttempts';
-import { deleteUnsavedForm } from './logFormService';
 import { type LogEntry, listLogEntries, matchLogGroup, matchLogIds } from './logQueries';
 import { endFailurePause } from './queuePause';
-import { findMissingFields, getPendingColumns, isSendable, isWaitingForAccount } from './sendRules';
+import {
+  findMissingFields,
+  getPendingColumns,
+  isForOtherAccount,
+  isSendable,
+  isWaitingForAccount,
+} from './sendRules';
 import { countAllFinds, fillTemplate } from './templateText';
+import { deleteUnsavedForm, HAS_UNSAVED_FORM } from './unsavedForms';
 import { updateWaypointFlags } from './waypointFlags';
 
 /** A group stands for Send all, which skips exported logs and those that need a review. */
@@ -19,7 +25,7 @@ export interface SendResult {
   queuedCount: number;
   /** Logs that lack a text or a password. */
   incompleteCount: number;
-  /** Logs whose source is not connected or has no live logging. */
+  /** Logs whose source or account is not connected, or whose source has no live logging. */
   unconnectedCount: number;
 }
 
@@ -38,7 +44,9 @@ export async function planSend(
   const selected = await listLogEntries(database, matchSelection(selection));
   const unsent = selected.filter(({ log }) => log.status !== 'sent');
   const connected = unsent.filter((entry) =>
-    entry.log.status === 'pending' ? !isWaitingForAccount(entry) : isSendable(entry),
+    entry.log.status === 'pending'
+      ? !isWaitingForAccount(entry)
+      : isSendable(entry) && !isForOtherAccount(entry),
   );
   const entries = connected.filter(
     ({ log, requiresPassword }) =>
@@ -74,7 +82,7 @@ export async function applyTextToLogs(
     and(
       matchLogIds(logIds),
       inArray(logs.status, ['local', 'failed']),
-      replacesExistingText ? undefined : eq(logs.text, ''),
+      replacesExistingText ? undefined : and(eq(logs.text, ''), not(HAS_UNSAVED_FORM)),
     ),
   );
   const totalFindCount = await countAllFinds(transaction);

@@ -127,6 +127,12 @@ describe('while a log is being sent', () => {
     });
   });
 
+  test('saving it as a draft is refused', async () => {
+    const logId = await queueLog();
+
+    await expect(queueLog({ logId, isDraft: true })).rejects.toThrow('This log is being sent right now.');
+  });
+
   test('an edit is posted when the earlier text is refused', async () => {
     backend.modes.refuse = ({ body }) =>
       body.text === 'Thanks' ? new FakeRefusal(422, 'logRefused', 'No.') : null;
@@ -159,6 +165,15 @@ describe('while a log is being sent', () => {
 });
 
 describe('after a lost response', () => {
+  test('a changed password does not count as an unsent edit', async () => {
+    const logId = await queueLogWithLostResponse();
+
+    await queueLog({ logId, password: 'heron' });
+    await advanceTime(MINUTE_MS);
+
+    expect(await findLog(services, logId)).toMatchObject({ status: 'sent', hasUnsentEdit: false });
+  });
+
   test('the retry posts nothing new', async () => {
     const logId = await queueLogWithLostResponse();
 

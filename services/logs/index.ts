@@ -10,9 +10,10 @@ export interface LogServices {
 }
 
 export function createLogServices(context: ServiceContext): LogServices {
+  const logs = createLogService(context);
   return {
-    logs: createLogService(context),
-    logForms: createLogFormService(context),
+    logs,
+    logForms: createLogFormService(context, logs),
     logTemplates: createLogTemplateService(context),
   };
 }

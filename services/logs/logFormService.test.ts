@@ -1,5 +1,5 @@
 import { FakeRefusal } from '../../dev/fakes/fakeBackendRoutes';
-import { createConnectedServices, findLog, saveLog } from '../../tests/support/backend';
+import { connectSource, createConnectedServices, findLog, saveLog } from '../../tests/support/backend';
 import { createTestServices, restartServices } from '../../tests/support/services';
 import { findWaypoint, insertWaypoint } from '../../tests/support/waypoints';
 
@@ -45,6 +45,28 @@ describe('the status of a saved log', () => {
     const { services } = await createConnectedServices();
 
     expect((await saveOffline(services, {}, { isDraft: true })).status).toBe('local');
+  });
+
+  test('is local when the source was connected after the form said that it stays local', async () => {
+    const { services } = await createConnectedServices([]);
+    const form = await services.logForms.open(await insertWaypoint(services, {}));
+    await connectSource(services);
+
+    expect(await services.logForms.save(form, form.savedValues)).toBe('local');
+  });
+
+  test('is pending for the account that the form named', async () => {
+    const { services, backend } = await createConnectedServices();
+    const form = await services.logForms.open(await insertWaypoint(services, {}));
+    backend.upstreamUsername = 'fernfox';
+    await connectSource(services);
+
+    await services.logForms.save(form, { ...form.savedValues, text: 'Thanks' });
+
+    expect(await findLog(services, form.logId)).toMatchObject({
+      status: 'pending',
+      accountName: 'mossyboots',
+    });
   });
 
   test('stays sent after an edit, which is not posted', async () => {
@@ -96,6 +118,32 @@ describe('without an account', () => {
     await services.logs.logQuickly(waypointId, 'found');
 
     expect(await getUnsavedText()).toBe('Half a sent');
+  });
+
+  test('unsaved text from an earlier visit changes neither the type nor the day of a one-tap draft', async () => {
+    const form = await services.logForms.open(waypointId);
+    const earlierVisit = { type: 'didNotFind', timestamp: Date.UTC(2020, 0, 1), text: 'No luck' };
+    await services.logForms.storeUnsaved(form, { ...form.savedValues, ...earlierVisit });
+    const { logId } = await services.logs.logQuickly(waypointId, 'found');
+
+    const { unsavedValues } = await services.logForms.open(waypointId);
+
+    const { date } = await findLog(services, logId);
+    expect(unsavedValues).toMatchObject({ type: 'found', timestamp: date.getTime() });
+  });
+
+  test('the form of a one-tap draft shows text that was typed before the tap', async () => {
+    await typeText('Half a sent');
+
+    const { logId } = await services.logs.logQuickly(waypointId, 'found');
+
+    expect(await getUnsavedText(logId)).toBe('Half a sent');
+  });
+
+  test('the form warns of a find that an import brought', async () => {
+    const foundId = await insertWaypoint(services, { code: 'GC1BBBB', found: true });
+
+    expect((await services.logForms.open(foundId)).hasOtherFind).toBe(true);
   });
 
   test('an unsaved edit is kept apart from a new log', async () => {

@@ -1,8 +1,8 @@
-import { eq } from 'drizzle-orm';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import type { Database } from '../../database/connection';
-import { type Log, logs, type UnsavedLogForm, unsavedLogForms } from '../../database/schema/logs';
+import { type Log, logs, type UnsavedLogForm } from '../../database/schema/logs';
+import type { Waypoint } from '../../database/schema/waypoints';
 import { t } from '../../locales/i18n';
 import type { LogFormValues, LogStatus } from '../../types/log';
 import { createLogTime, getLogDay, type LogTime } from '../../utils/logTime';
@@ -11,7 +11,9 @@ import type { ServiceContext } from '../ServiceContext';
 import { acceptsLogs } from '../sources/sourceStore';
 import { findLog, hasSameContent, updateLog } from './logAttempts';
 import { findLastLogText, getLogSubject, listLogsOfWaypoint, type LogSubject } from './logQueries';
+import type { LogQueue } from './logQueue';
 import { getPendingColumns, LOCAL_COLUMNS } from './sendRules';
+import { deleteUnsavedForm, findUnsavedForm, storeUnsavedForm } from './unsavedForms';
 import { updateWaypointFlags } from './waypointFlags';
 
 export interface LogForm extends LogSubject {
@@ -66,12 +68,27 @@ function isDraftOfThisVisit(log: Log): boolean {
   return log.status === 'local' && log.text === '' && (log.type === 'found' || isToday);
 }
 
-export async function findUnsavedForm(database: Database, key: string): Promise<UnsavedLogForm | undefined> {
-  return database.select().from(unsavedLogForms).where(eq(unsavedLogForms.key, key)).get();
+/** Text typed before a one-tap draft joins the draft, which keeps the type and time of the visit. */
+function getUnsavedValues({ key, formValues }: UnsavedLogForm, log: Log | undefined): LogFormValues {
+  if (!log || key === log.id) return formValues;
+  const { type, date, utcOffsetMinutes } = log;
+  return { ...formValues, type, timestamp: date.getTime(), utcOffsetMinutes };
 }
 
-export async function deleteUnsavedForm(database: Database, key: string): Promise<void> {
-  await database.delete(unsavedLogForms).where(eq(unsavedLogForms.key, key));
+function hasOtherFind(waypoint: Waypoint, ownLogs: Log[], log: Log | undefined): boolean {
+  // The flag that an import sets can stem from this very log, once it is sent.
+  const hasImportedFind = waypoint.found && !waypoint.isFoundByLog && log?.status !== 'sent';
+  return hasImportedFind || ownLogs.some((ownLog) => ownLog.type === 'found' && ownLog !== log);
+}
+
+function getDeliveryColumns(
+  form: LogForm,
+  current: Pick<LogForm, 'log' | 'source'>,
+  isDraft: boolean,
+): Partial<Log> {
+  // The form's own state counts too: a log goes only where the form said that it would.
+  const isQueued = !isDraft && isSentOnSave(form) && isSentOnSave(current);
+  return isQueued ? getPendingColumns(current.log, form.source) : LOCAL_COLUMNS;
 }
 
 async function writeLog(transaction: Database, form: LogForm, values: LogFormValues, isDraft: boolean) {
@@ -88,9 +105,7 @@ async function writeLog(transaction: Database, form: LogForm, values: LogFormVal
   const delivery: Partial<Log> =
     log?.status === 'sent'
       ? { hasUnsentEdit: log.hasUnsentEdit || !hasSameContent(log, { ...log, ...content }) }
-      : !isDraft && isSentOnSave({ log, source })
-        ? getPendingColumns(log, source)
-        : LOCAL_COLUMNS;
+      : getDeliveryColumns(form, { log, source }, isDraft);
   const columns = { ...content, ...delivery, status: delivery.status ?? 'sent' };
 
   if (log) await updateLog(transaction, log.id, columns);
@@ -100,7 +115,7 @@ async function writeLog(transaction: Database, form: LogForm, values: LogFormVal
   return columns.status;
 }
 
-export function createLogFormService(context: ServiceContext): LogFormService {
+export function createLogFormService(context: ServiceContext, queue: LogQueue): LogFormService {
   const { database } = context;
   return {
     async open(waypointId, logId) {
@@ -110,9 +125,10 @@ export function createLogFormService(context: ServiceContext): LogFormService {
       const log = ownLogs.find((ownLog) => (logId ? ownLog.id === logId : isDraftOfThisVisit(ownLog)));
       if (logId && !log) throw new UserFacingError(t('logs.errors.logDeleted'));
 
+      const isNewVisit = !log || isDraftOfThisVisit(log);
       const unsavedForm =
         (log && (await findUnsavedForm(database, log.id))) ??
-        (logId ? undefined : await findUnsavedForm(database, waypoint.id));
+        (isNewVisit ? await findUnsavedForm(database, waypoint.id) : undefined);
       const formLogId = log?.id ?? context.platform.createUuid();
       return {
         ...subject,
@@ -120,24 +136,22 @@ export function createLogFormService(context: ServiceContext): LogFormService {
         log,
         storageKey: unsavedForm?.key ?? log?.id ?? waypoint.id,
         savedValues: getSavedValues(log, waypoint.found),
-        unsavedValues: unsavedForm?.formValues ?? null,
-        hasOtherFind: ownLogs.some((ownLog) => ownLog.type === 'found' && ownLog !== log),
+        unsavedValues: unsavedForm ? getUnsavedValues(unsavedForm, log) : null,
+        hasOtherFind: hasOtherFind(waypoint, ownLogs, log),
         lastLogText: await findLastLogText(database, formLogId),
       };
     },
 
     async storeUnsaved(form, formValues) {
       if (!hasUnsavedInput(form, formValues)) return deleteUnsavedForm(database, form.storageKey);
-      await database
-        .insert(unsavedLogForms)
-        .values({ key: form.storageKey, waypointId: form.waypoint.id, formValues })
-        .onConflictDoUpdate({ target: unsavedLogForms.key, set: { formValues } });
+      await storeUnsavedForm(database, { key: form.storageKey, waypointId: form.waypoint.id, formValues });
     },
 
     async save(form, values, { isDraft = false } = {}) {
-      const status = await context.runTransaction((transaction) =>
-        writeLog(transaction, form, values, isDraft),
-      );
+      const status = await context.runTransaction((transaction) => {
+        if (isDraft) queue.assertNotSending([form.logId]);
+        return writeLog(transaction, form, values, isDraft);
+      });
       context.changes.publish('logs', 'waypoints', 'lists');
       return status;
     },

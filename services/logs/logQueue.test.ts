@@ -6,6 +6,8 @@ import {
   findLog,
   findSource,
   saveLog,
+  setStorageFull,
+  signIn,
 } from '../../tests/support/backend';
 import { restartServices } from '../../tests/support/services';
 import { insertWaypoint } from '../../tests/support/waypoints';
@@ -288,5 +290,71 @@ describe('after a refusal', () => {
     await queueLog({ logId, text: 'Corrected' });
 
     expect(backend.postedLogs).toMatchObject([{ id: logId, text: 'Corrected' }]);
+  });
+});
+
+test('a success with no receipt is not taken for one', async () => {
+  backend.adapter = async (config) => ({ status: 200, headers: {}, data: '{}', config });
+
+  const logId = await queueLog();
+
+  expect(await findLog(services, logId)).toMatchObject({ status: 'pending', failedAttemptCount: 1 });
+});
+
+test('a failed log of another account is reported as not connected, and is not queued', async () => {
+  refuseLogs(new FakeRefusal(422, 'logRefused', 'No.'));
+  const logId = await queueLog();
+  backend.upstreamUsername = 'fernfox';
+  await connectSource(services);
+
+  expect(await services.logs.send({ logIds: [logId] })).toMatchObject({
+    queuedCount: 0,
+    unconnectedCount: 1,
+  });
+});
+
+test('a log goes out on reconnecting after a sign-in that could not fetch the sources', async () => {
+  backend.sessions.clear();
+  const logId = await queueLog();
+  backend.modes.refuse = ({ path }) =>
+    path === '/sources' ? new FakeRefusal(503, 'databaseUnavailable', 'Later.') : null;
+  await signIn(services);
+  refuseLogs(null);
+
+  services.platform.connectivity.setOnline(false);
+  services.platform.connectivity.setOnline(true);
+  await advanceTime(0);
+
+  expect((await findLog(services, logId)).status).toBe('sent');
+});
+
+describe('when the disk fills during a request', () => {
+  let logId;
+
+  beforeEach(async () => {
+    jest.spyOn(console, 'error').mockImplementation(() => undefined);
+    backend.modes.delayMs = 1000;
+    logId = await queueLog();
+    await setStorageFull(services, true);
+  });
+  afterEach(() => console.error.mockRestore());
+
+  test('the log is posted once, and recorded when space is free', async () => {
+    await advanceTime(10 * MINUTE_MS);
+
+    await setStorageFull(services, false);
+    await advanceTime(2 * MINUTE_MS);
+
+    expect(backend.postedLogs).toHaveLength(1);
+    expect((await findLog(services, logId)).status).toBe('sent');
+  });
+
+  test('screens learn that the log is no longer being sent', async () => {
+    const sendingLogIds = [];
+    services.context.changes.subscribe(() => sendingLogIds.push(services.logs.getSendingLogId()));
+
+    await advanceTime(1000);
+
+    expect(sendingLogIds).toEqual([null]);
   });
 });

@@ -1,6 +1,9 @@
 import { E_CANCELED, Mutex } from 'async-mutex';
 
-import { reportError } from '../errors';
+import { STORAGE_RETRY_DELAY_MS } from '../../config/logs';
+import { t } from '../../locales/i18n';
+import type { ApiSchemas } from '../../types/api';
+import { reportError, UserFacingError } from '../errors';
 import type { ServiceContext } from '../ServiceContext';
 import { callAuthorized } from '../sources/authorizedCall';
 import { readSession, type StoredSession } from '../sources/sessionStorage';
@@ -16,6 +19,8 @@ import { endFailurePause, endPause, getRemainingPauseMs } from './queuePause';
 
 export interface LogQueue {
   getSendingLogId(): string | null;
+  /** Call inside a transaction. A request cannot be recalled, so its log must not be reported as withdrawn. */
+  assertNotSending(logIds: string[]): void;
   /** Resolves when the queue has sent what it can send now. */
   waitUntilIdle(): Promise<void>;
   /** Waits for the request in flight, and starts no other until callback ends. */
@@ -34,18 +39,17 @@ export function createLogQueue(context: ServiceContext): LogQueue {
   let isDrainRequested = false;
 
   async function sendLog(attempt: Attempt, session: StoredSession): Promise<void> {
+    let receipt: ApiSchemas['LogReceipt'];
     try {
-      const receipt = await callAuthorized(
-        context,
-        { sourceId: attempt.source.id, signal, session },
-        (client) => client.submitLog(attempt.source, buildLogRequest(attempt)),
+      receipt = await callAuthorized(context, { sourceId: attempt.source.id, signal, session }, (client) =>
+        client.submitLog(attempt.source, buildLogRequest(attempt)),
       );
-      await context.runTransaction((transaction) => recordSuccess(transaction, attempt, receipt));
     } catch (error) {
       if (signal.aborted) return;
       const isOnline = await connectivity.isOnline();
-      await context.runTransaction((transaction) => recordFailure(transaction, attempt, error, isOnline));
+      return context.runTransaction((transaction) => recordFailure(transaction, attempt, error, isOnline));
     }
+    await context.runTransaction((transaction) => recordSuccess(transaction, attempt, receipt));
   }
 
   /** Each change that it publishes requests the next step. */
@@ -77,7 +81,15 @@ export function createLogQueue(context: ServiceContext): LogQueue {
 
   /** The timer ends the pause itself, because the clock can change while it runs. */
   function scheduleResume(delayMs: number): void {
-    pauseTimer = setTimeout(() => endPause(context.database).then(requestDrain, reportError), delayMs);
+    pauseTimer = setTimeout(() => endPause(context.database).catch(reportError).then(requestDrain), delayMs);
+  }
+
+  /** A pause cannot be stored on a full disk, so this one is only a timer. */
+  function handleStorageError(error: unknown): void {
+    reportError(error);
+    // No log is being sent any more. activeDrain is still set, so this starts no new drain.
+    context.changes.publish('logs');
+    pauseTimer = setTimeout(requestDrain, STORAGE_RETRY_DELAY_MS);
   }
 
   async function drainQueue(): Promise<void> {
@@ -87,7 +99,7 @@ export function createLogQueue(context: ServiceContext): LogQueue {
         await mutex.runExclusive(runStep);
       }
     } catch (error) {
-      if (error !== E_CANCELED) reportError(error);
+      if (error !== E_CANCELED) handleStorageError(error);
     }
     activeDrain = null;
   }
@@ -119,6 +131,10 @@ export function createLogQueue(context: ServiceContext): LogQueue {
 
   return {
     getSendingLogId: () => sendingLogId,
+    assertNotSending(logIds) {
+      if (logIds.some((logId) => logId === sendingLogId))
+        throw new UserFacingError(t('logs.errors.beingSent'));
+    },
     waitUntilIdle: async () => void (await activeDrain),
     runWhileSendingPaused: (callback) => mutex.runExclusive(callback),
   };

@@ -1,4 +1,4 @@
-import { and, eq, isNull, ne } from 'drizzle-orm';
+import { and, eq, isNull, ne, not } from 'drizzle-orm';
 
 import { type Log, logs } from '../../database/schema/logs';
 import { t } from '../../locales/i18n';
@@ -15,7 +15,6 @@ import {
   queueLogs,
   type SendResult,
 } from './bulkActions';
-import { findUnsavedForm } from './logFormService';
 import {
   countLogsByStatus,
   getLogSubject,
@@ -30,13 +29,13 @@ import { createLogQueue, type LogQueue } from './logQueue';
 import { findNextTarget, type NextTarget } from './nextTarget';
 import { getRemainingPauseMs } from './queuePause';
 import { LOCAL_COLUMNS } from './sendRules';
+import { findUnsavedForm, HAS_UNSAVED_FORM } from './unsavedForms';
 import { updateWaypointFlags } from './waypointFlags';
 
 const IS_EMPTY_DRAFT = and(eq(logs.status, 'local'), eq(logs.text, ''));
 
 export interface QuickLogResult {
   logId: string;
-
   /** False when the visit already had this log, which is then left as it is. */
   isNew: boolean;
   /** The cache's flag before the tap, which an import may have set. */
@@ -46,7 +45,7 @@ export interface QuickLogResult {
 export interface LogService extends LogQueue {
   list(group: LogGroup, limit: number): Promise<LogEntry[]>;
   listIds(group: LogGroup): Promise<string[]>;
-  /** Returns the local logs that have no text. */
+  /** Returns the local logs that have no text, saved or unsaved. */
   listDraftIds(type: LogType): Promise<string[]>;
   listByIds(logIds: string[]): Promise<LogEntry[]>;
   listForWaypoint(waypointId: string): Promise<Log[]>;
@@ -72,19 +71,15 @@ export function createLogService(context: ServiceContext): LogService {
   const { database, changes, runTransaction } = context;
   const queue = createLogQueue(context);
 
-  /** A request cannot be recalled, so the user must not be told that its log was withdrawn. */
-  function assertNotSending(logIds: string[]): void {
-    if (logIds.some((logId) => logId === queue.getSendingLogId())) {
-      throw new UserFacingError(t('logs.errors.beingSent'));
-    }
-  }
-
   return {
     ...queue,
     list: (group, limit) => listLogEntries(database, matchLogGroup(group), limit),
     listIds: (group) => listLogIds(database, matchLogGroup(group)),
     listDraftIds: (type) =>
-      listLogIds(database, and(IS_EMPTY_DRAFT, eq(logs.type, type), isNull(logs.exportedAt))),
+      listLogIds(
+        database,
+        and(IS_EMPTY_DRAFT, eq(logs.type, type), isNull(logs.exportedAt), not(HAS_UNSAVED_FORM)),
+      ),
     listByIds: (logIds) => listLogEntries(database, matchLogIds(logIds)),
     listForWaypoint: (waypointId) => listLogsOfWaypoint(database, waypointId),
     countByStatus: () => countLogsByStatus(database),
@@ -103,11 +98,12 @@ export function createLogService(context: ServiceContext): LogService {
         const existingLog = (await listLogsOfWaypoint(transaction, waypointId)).find(
           (log) => log.type === type && (type === 'found' || getLogDay(log) === getLogDay(time)),
         );
+        // Also for an existing log, whose flag the user may have cleared in the Found list.
+        await updateWaypointFlags(transaction, waypointId, null, type);
         if (existingLog) return { logId: existingLog.id, isNew: false, hadDidNotFind };
 
         const id = context.platform.createUuid();
         await transaction.insert(logs).values({ id, waypointId, type, ...time, text: '', status: 'local' });
-        await updateWaypointFlags(transaction, waypointId, null, type);
         return { logId: id, isNew: true, hadDidNotFind };
       });
       changes.publish('logs', 'waypoints', 'lists');
@@ -149,7 +145,7 @@ export function createLogService(context: ServiceContext): LogService {
 
     async keepLocal(logIds) {
       await runTransaction(async (transaction) => {
-        assertNotSending(logIds);
+        queue.assertNotSending(logIds);
         await transaction
           .update(logs)
           .set(LOCAL_COLUMNS)
@@ -160,7 +156,7 @@ export function createLogService(context: ServiceContext): LogService {
 
     async remove(logIds) {
       await runTransaction(async (transaction) => {
-        assertNotSending(logIds);
+        queue.assertNotSending(logIds);
         await deleteLogs(transaction, logIds);
       });
       changes.publish('logs', 'waypoints', 'lists');

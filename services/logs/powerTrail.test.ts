@@ -57,6 +57,15 @@ describe('one tap', () => {
     expect(await services.logs.listForWaypoint(trailIds[0])).toHaveLength(1);
   });
 
+  test('marks a logged cache as found again after it left the Found list', async () => {
+    await services.logs.logQuickly(trailIds[0], 'found');
+    await services.lists.removeMembers('found', { waypointIds: [trailIds[0]] });
+
+    await services.logs.logQuickly(trailIds[0], 'found');
+
+    expect((await findWaypoint(services, 'GC1T01')).found).toBe(true);
+  });
+
   test('is not undone after the user has started its text', async () => {
     const result = await services.logs.logQuickly(trailIds[0], 'found');
     const form = await services.logForms.open(trailIds[0]);
@@ -120,6 +129,27 @@ describe('a text for many drafts', () => {
       '2,319: Towpath #2 by reedwarbler, 2 May 2026 09:10',
       '2,320: Towpath #3 by reedwarbler, 2 May 2026 09:20',
     ]);
+  });
+
+  describe('when the user has started to write one of them', () => {
+    let logIds;
+
+    beforeEach(async () => {
+      logIds = await walkTrail();
+      const form = await services.logForms.open(trailIds[0]);
+      await services.logForms.storeUnsaved(form, { ...form.savedValues, text: 'Half a sent' });
+    });
+
+    test('is not offered for that draft', async () => {
+      expect(await services.logs.listDraftIds('found')).toEqual(logIds.slice(1));
+    });
+
+    test('is not posted in place of the user’s text', async () => {
+      await services.logs.applyText(logIds, '{name}');
+      await sendLogs({ logIds });
+
+      expect(getPostedTexts()).toEqual(['Towpath #2', 'Towpath #3']);
+    });
   });
 
   test('treats a cache’s name as text, and never uses the user’s own name for it', async () => {

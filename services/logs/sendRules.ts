@@ -19,6 +19,11 @@ export function isSendable({ log, source }: Pick<LogEntry, 'log' | 'source'>): b
   return (log.status === 'local' || log.status === 'failed') && acceptsLogs(source);
 }
 
+/** True when log was queued for an upstream account other than the connected one. */
+export function isForOtherAccount({ log, source }: Pick<LogEntry, 'log' | 'source'>): boolean {
+  return log.accountId !== null && log.accountId !== source?.accountId;
+}
+
 /** True for a pending log that the queue skips until its own account is connected. */
 export function isWaitingForAccount({ log, source }: Pick<LogEntry, 'log' | 'source'>): boolean {
   const isReady =
@@ -26,7 +31,7 @@ export function isWaitingForAccount({ log, source }: Pick<LogEntry, 'log' | 'sou
   return log.status === 'pending' && !isReady;
 }
 
-export function mayBePosted(log: Log): boolean {
+export function mayBePosted(log: Pick<Log, 'unconfirmedUserId' | 'requiresReview'>): boolean {
   return log.unconfirmedUserId !== null || log.requiresReview;
 }
 

@@ -36,6 +36,26 @@ describe('sign-in', () => {
     expect(await services.session.get()).toBeNull();
   });
 
+  test('with the right code after five wrong ones is refused', async () => {
+    const services = await createTestServices(createBackendAdapters());
+    await services.session.requestCode(EMAIL);
+    await Promise.allSettled(Array.from({ length: 5 }, () => services.session.signIn(EMAIL, 'wrong')));
+    const { code } = services.platform.fakeBackend.codes.get(EMAIL);
+
+    await expect(services.session.signIn(EMAIL, code)).rejects.toThrow('That code no longer works.');
+  });
+
+  test.each([
+    [25, '25 seconds'],
+    [2470, '42 minutes'],
+  ])('that is rate limited for %i seconds says to wait %s', async (retryAfterSeconds, expectedDelay) => {
+    const services = await createTestServices(createBackendAdapters());
+    services.platform.fakeBackend.modes.refuse = () =>
+      new FakeRefusal(429, 'rateLimited', 'Later.', retryAfterSeconds);
+
+    await expect(services.session.requestCode(EMAIL)).rejects.toThrow(`Try again in ${expectedDelay}.`);
+  });
+
   test('stands when the sources cannot be fetched', async () => {
     const services = await createTestServices(createBackendAdapters());
     services.platform.fakeBackend.modes.refuse = ({ path }) =>

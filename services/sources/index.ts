@@ -25,12 +25,22 @@ export function createSourceServices(context: ServiceContext): SourceServices {
     }
   }
 
+  /** After a sign-in whose refresh failed, the sources are missing or still in error, and their logs wait. */
+  async function recoverSources(signal: AbortSignal): Promise<void> {
+    const storedSources = await sources.list();
+    const isStale = storedSources.length === 0 || storedSources.some(({ status }) => status === 'error');
+    if (isStale) await reconcileSources(signal);
+  }
+
   context.onStart(async () => {
     const controller = new AbortController();
-    const reconciliation = reconcileSources(controller.signal).catch(
-      (error: unknown) => void reportError(error),
-    );
+    const handleError = (error: unknown): void => void reportError(error);
+    let reconciliation = reconcileSources(controller.signal).catch(handleError);
+    const unsubscribe = connectivity.subscribe(() => {
+      reconciliation = reconciliation.then(() => recoverSources(controller.signal)).catch(handleError);
+    });
     return () => {
+      unsubscribe();
       controller.abort();
       return reconciliation;
     };

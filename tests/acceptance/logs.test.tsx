@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { navigationRef } from '../../contexts/navigationRef';
 import { useNextTargetStore } from '../../contexts/nextTargetStore';
 import { FakeRefusal } from '../../dev/fakes/fakeBackendRoutes';
 import {
@@ -11,7 +12,7 @@ import {
   press,
   renderApp,
 } from '../support/app';
-import { connectSource, createBackendOverrides, saveLog, signIn } from '../support/backend';
+import { connectSource, createBackendOverrides, saveLog, setStorageFull, signIn } from '../support/backend';
 import { findWaypoint, insertWaypoint } from '../support/waypoints';
 
 const EMAIL = 'sam@example.org';
@@ -134,6 +135,34 @@ test('unsaved text is back after a restart', async () => {
   expect(await screen.findByDisplayValue('Half a sent')).toBeOnTheScreen();
 });
 
+describe('on a full disk', () => {
+  beforeEach(async () => {
+    jest.spyOn(console, 'error').mockImplementation(() => undefined);
+    await setStorageFull(services, true);
+    await openScreen('LogVisit', { waypointId });
+    await enterText('Log text', 'A long story');
+    await screen.findByText(/storage is full/);
+  });
+  afterEach(() => console.error.mockRestore());
+
+  test('leaving the log form asks first', async () => {
+    await act(async () => navigationRef.goBack());
+    await press('Keep editing');
+
+    expect(screen.getByDisplayValue('A long story')).toBeOnTheScreen();
+  });
+
+  test('a log that could not be saved is saved once space is free', async () => {
+    await press('Save log');
+    await setStorageFull(services, false);
+
+    await press('Save log');
+
+    await screen.findByText('Log saved on this phone.');
+    expect(await services.logs.listForWaypoint(waypointId)).toMatchObject([{ text: 'A long story' }]);
+  });
+});
+
 test('a cache with a log password asks for it', async () => {
   await connectAccount();
   await act(async () => {
@@ -196,6 +225,19 @@ describe('on a power trail', () => {
 
     await screen.findByText('Draft removed.');
     expect((await findWaypoint(services, 'GC1AAAA')).found).toBe(false);
+  });
+
+  test('a find at a final offers the cache nearest to the final', async () => {
+    await act(async () => {
+      await insertWaypoint(services, { code: 'GC1CCCC', name: 'By the final', lat: 52.401 });
+      const final = { kind: 'child', code: 'FN1AAAA', name: 'Final', parentId: waypointId, lat: 52.4 };
+      await services.target.set(await insertWaypoint(services, final));
+    });
+    await screen.findByRole('heading', { name: 'Final' });
+
+    await press('Found');
+
+    expect(await screen.findAllByRole('button', { name: 'Set By the final as target' })).not.toEqual([]);
   });
 
   test('finds lead from cache to cache, and are written up and sent together', async () => {

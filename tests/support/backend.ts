@@ -53,3 +53,16 @@ export async function findLog(services, logId) {
 export function countLogRequests(backend) {
   return backend.requests.filter((request) => request.path.endsWith('/logs')).length;
 }
+
+/** Makes every write to the user's logs and unsaved forms fail as it does on a full disk. */
+export async function setStorageFull(services, isFull) {
+  const script = ['logs', 'unsaved_log_forms'].flatMap((table) =>
+    ['INSERT', 'UPDATE'].map((event) =>
+      isFull
+        ? `CREATE TEMP TRIGGER full_${table}_${event} BEFORE ${event} ON ${table}
+           BEGIN SELECT RAISE(ROLLBACK, 'database or disk is full'); END`
+        : `DROP TRIGGER full_${table}_${event}`,
+    ),
+  );
+  await services.context.runExclusive((driver) => driver.executeScript(script.join(';')));
+}

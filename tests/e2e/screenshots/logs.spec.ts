@@ -143,6 +143,15 @@ test('logs', async ({ page, context }) => {
   await capture(page, 'logs-shared-text');
   await goBack(page);
   await goBack(page);
+  await expect(page.getByText('Offline — showing stored caches.')).toBeVisible();
+  await capture(page, 'logs-offline-banner');
+
+  await saveLog(page, 'GCDEM03', { type: 'note', text: 'Dropped off a trackable on the way past.' }, 5);
+  await openScreen(page, 'WaypointDetail', { waypointId: await findWaypointId(page, 'GCDEM03') });
+  await page.getByText(/^Logs/).last().click();
+  await page.getByText('Solved months ago, and finally signed.').scrollIntoViewIfNeeded();
+  await capture(page, 'logs-own-rows');
+  await goBack(page);
   await captureLoadingAndError(page, 'logs', 'Logs');
 });
 
@@ -170,7 +179,9 @@ test('log visit and templates', async ({ page, context }) => {
   await expect(page.getByText(/^Next ·/)).toBeVisible();
   await capture(page, 'logs-next-target');
   await openScreen(page, 'Compass');
+  await press(page, 'Dismiss next target');
   await press(page, 'Did not find');
+  await expect(page.getByText(/^Next ·/).last()).toBeInViewport();
   await capture(page, 'logs-next-target-compass');
   await press(page, 'Undo');
   await expect(page.getByText('Draft removed.')).toBeVisible();
