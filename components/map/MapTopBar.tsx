@@ -7,13 +7,13 @@ import { useLoadCachesInView } from '../../hooks/map/useLoadCachesInView';
 import type { MapSearch } from '../../hooks/map/useMapSearch';
 import { useMapStyles } from '../../hooks/map/useMapStyles';
 import { useTarget } from '../../hooks/map/useTarget';
+import type { MenuItems } from '../../hooks/menuItems';
 import { useOfflineMapDownload } from '../../hooks/settings/useOfflineMaps';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { getDisplayName } from '../../services/waypoints/derivedColumns';
 import { createThemedStyles, radius, shadows, spacing } from '../../style/theme';
 import { IconButton } from '../ui/IconButton';
 import { MenuButton } from '../ui/MenuButton';
-import type { MenuItems } from '../ui/MenuSheet';
 import { SearchField } from '../ui/SearchField';
 
 const BAR_HEIGHT = 48;

@@ -2,8 +2,9 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
+import type { MenuItems } from '../../hooks/menuItems';
 import { IconButton } from './IconButton';
-import { type MenuItems, MenuSheet } from './MenuSheet';
+import { MenuSheet } from './MenuSheet';
 
 interface MenuButtonProps {
   /** The sheet's title. */

@@ -1,21 +1,12 @@
 import type { ReactElement } from 'react';
 
+import type { MenuItems } from '../../hooks/menuItems';
 import { useTheme } from '../../style/theme';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { Row } from './Row';
 import { Sheet } from './Sheet';
 
-export interface MenuItem {
-  title: string;
-  icon: IconName;
-  subtitle?: string;
-  onPress: () => void;
-  isDestructive?: boolean;
-  isDisabled?: boolean;
-}
-
-/** false and null entries are skipped, so that a list can hold conditions. */
-export type MenuItems = readonly (MenuItem | false | null | undefined)[];
+export type { MenuItems };
 
 interface MenuSheetProps {
   isOpen: boolean;

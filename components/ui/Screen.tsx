@@ -5,11 +5,11 @@ import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { openGlobalMenu } from '../../contexts/globalMenuStore';
+import type { MenuItems } from '../../hooks/menuItems';
 import { createThemedStyles, spacing } from '../../style/theme';
 import { Footer } from './Footer';
 import { IconButton } from './IconButton';
 import { MenuButton } from './MenuButton';
-import type { MenuItems } from './MenuSheet';
 import { Text } from './Text';
 
 interface ScreenProps {
