@@ -9,11 +9,16 @@ export function useFieldNotesExport(): (logIds?: string[]) => void {
   const { mutate } = useServiceMutation(
     (services, logIds: string[] | undefined) => services.exports.shareFieldNotes(logIds),
     {
-      onSuccess: ({ logCount, undo }) =>
-        showMessage(t('export.fieldNotes.done', { count: logCount }), {
+      onSuccess: ({ logCount, unconfirmedCount, undo }) => {
+        const sentences = [
+          t('export.fieldNotes.done', { count: logCount }),
+          unconfirmedCount > 0 && t('export.fieldNotes.unconfirmed', { count: unconfirmedCount }),
+        ];
+        showMessage(sentences.filter(Boolean).join(' '), {
           title: t('common.actions.undo'),
           onPress: () => void undo().catch(showError),
-        }),
+        });
+      },
     },
   );
   return (logIds) => mutate(logIds);

@@ -200,8 +200,7 @@ describe('with a connected account', () => {
 
   async function goOnline() {
     services.platform.connectivity.setOnline(true);
-    await new Promise((resolve) => setTimeout(resolve, 50));
-    await services.logs.runWhileSendingPaused(async () => undefined);
+    await services.logs.waitUntilIdle();
   }
 
   test('no byte of the backup holds a token or the email address', async () => {
@@ -247,6 +246,45 @@ describe('with a connected account', () => {
 
     expect(await findLog(services, logId)).toMatchObject({ status: 'sent', error: null });
     expect(countLogRequests(backend)).toBe(1);
+  });
+
+  test('a draft that was written and sent after the backup keeps the posted text', async () => {
+    const { logId } = await services.logs.logQuickly(waypointId, 'found');
+    const backupPath = await createBackup(services);
+    await saveLog(services, waypointId, { text: 'Written up' });
+    await goOnline();
+
+    await restoreBackup(services, backupPath);
+
+    expect(await findLog(services, logId)).toMatchObject({ status: 'sent', text: 'Written up' });
+  });
+
+  test.each([
+    ['saved', 'save'],
+    ['unsaved', 'storeUnsaved'],
+  ])('the preview counts %s text that a draft got after the backup', async (_name, method) => {
+    await services.logs.logQuickly(waypointId, 'found');
+    const backupPath = await createBackup(services);
+    const form = await services.logForms.open(waypointId);
+    await services.logForms[method](form, { ...form.savedValues, text: 'Written up' });
+
+    expect((await prepareRestore(services, backupPath)).lostLogCount).toBe(1);
+  });
+
+  test('the preview does not count a log that the backup holds', async () => {
+    await saveLog(services, waypointId);
+
+    expect((await prepareRestore(services, await createBackup(services))).lostLogCount).toBe(0);
+  });
+
+  test('a pause in the backup does not hold the queue', async () => {
+    const backupPath = await createBackup(services);
+    const pause = { reason: 'rateLimit', startedAt: 0, durationMs: 1e15 };
+    editBackup(backupPath, `INSERT INTO stored_values VALUES ('logQueuePause', '${JSON.stringify(pause)}')`);
+
+    await restoreBackup(services, backupPath);
+
+    expect(await services.logs.getNextAttemptTime()).toBeNull();
   });
 
   test('a draft that was exported after the backup stays marked', async () => {

@@ -1,9 +1,9 @@
-import { and, eq, isNull, ne } from 'drizzle-orm';
+import { and, eq, isNull, ne, type SQL } from 'drizzle-orm';
 
 import { BACKUP_TIME_KEY } from '../../config/backup';
 import type { Database } from '../../database/connection';
 import { userLists } from '../../database/schema/lists';
-import { logs } from '../../database/schema/logs';
+import { logs, unsavedLogForms } from '../../database/schema/logs';
 import { overlays } from '../../database/schema/overlays';
 import { waypoints } from '../../database/schema/waypoints';
 import { readStoredValue } from '../settings/storedValues';
@@ -39,9 +39,19 @@ export async function readDataSummary(database: Database): Promise<DataSummary> 
   };
 }
 
-/** Counts the unsent logs that a restore of staged would delete. */
-export async function countUnsentLogsMissingFrom(current: Database, staged: Database): Promise<number> {
-  const unsentLogs = await current.select({ id: logs.id }).from(logs).where(ne(logs.status, 'sent'));
-  const unsentIds = unsentLogs.map((log) => log.id);
-  return unsentIds.length - (await staged.$count(logs, isInIdSet(logs.id, unsentIds)));
+/** Returns the log texts by log id or form key. An unsaved text replaces the saved text of its log. */
+async function readLogTexts(database: Database, condition: SQL): Promise<Map<string, string>> {
+  const savedLogs = await database.select({ id: logs.id, text: logs.text }).from(logs).where(condition);
+  const forms = await database.select().from(unsavedLogForms);
+  return new Map([
+    ...savedLogs.map(({ id, text }) => [id, text] as const),
+    ...forms.map(({ key, formValues }) => [key, formValues.text] as const),
+  ]);
+}
+
+/** Counts the unsent and unsaved logs that a restore of staged would delete, or return to an earlier text. */
+export async function countLostLogs(current: Database, staged: Database): Promise<number> {
+  const currentTexts = await readLogTexts(current, ne(logs.status, 'sent'));
+  const stagedTexts = await readLogTexts(staged, isInIdSet(logs.id, [...currentTexts.keys()]));
+  return [...currentTexts].filter(([key, text]) => stagedTexts.get(key) !== text).length;
 }

@@ -16,7 +16,8 @@ const KEEP_LOG_DELIVERY_SCRIPT = `
   FROM main.logs AS existing WHERE existing.id = restored.id;
 
   UPDATE staged.logs AS restored
-  SET status = 'sent', remote_id = existing.remote_id, error = NULL, requires_review = 0
+  SET status = 'sent', remote_id = existing.remote_id, error = NULL, requires_review = 0,
+    text = existing.text, favourite = existing.favourite, has_unsent_edit = existing.has_unsent_edit
   FROM main.logs AS existing WHERE existing.id = restored.id AND existing.status = 'sent';`;
 
 async function copyTables(driver: SqlDriver): Promise<void> {

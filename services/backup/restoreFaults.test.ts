@@ -79,6 +79,13 @@ test.each([
     () => editBackup(backupPath, `UPDATE stored_values SET value = '{"units":1}' WHERE key = 'settings'`),
     'damaged',
   ],
+  [
+    'invalid JSON',
+    () => editBackup(backupPath, "UPDATE stored_values SET value = '{' WHERE key <> 'settings'"),
+    'damaged',
+  ],
+  ['an unknown type', () => editBackup(backupPath, "UPDATE waypoints SET type_image = 'x'"), 'damaged'],
+  ['an invalid date', () => editBackup(backupPath, "UPDATE logs SET date = 'x'"), 'damaged'],
   ['a dangling reference', () => editBackup(backupPath, "UPDATE target SET waypoint_id = 'none'"), 'damaged'],
 ])('%s is refused and changes nothing', async (_name, damageBackup, expectedMessage) => {
   damageBackup();

@@ -5,14 +5,15 @@ import type { ExternalFile } from '../../platform/files';
 import { createChanges } from '../changes';
 import { holdRestoredLogs } from '../logs/restoredLogs';
 import type { ServiceContext } from '../ServiceContext';
-import { countUnsentLogsMissingFrom, type DataSummary, readDataSummary } from './dataSummary';
+import { countLostLogs, type DataSummary, readDataSummary } from './dataSummary';
 import { createDamagedBackupError, validateContent, validateHeader } from './validateBackup';
+import { validateValues } from './validateValues';
 import { createSettingsService } from '../settings/settingsService';
 
 export interface RestorePreview {
   backup: DataSummary;
   current: DataSummary;
-  /** Unsent logs on this phone that the backup does not have. */
+  /** Unsent logs and unsaved log texts on this phone that the backup does not have. */
   lostLogCount: number;
 }
 
@@ -46,12 +47,13 @@ export async function stageBackup(context: ServiceContext, file: ExternalFile): 
   return backupStorage.withDatabaseFile(STAGED_BACKUP_PATH, async (fileName) => {
     await validateContent(backupStorage, fileName);
     return withStagedDatabase(context, fileName, async (staged) => {
+      await validateValues(staged.database);
       await disableNetworkActivity(context, staged);
       await assignFilePaths(staged.database);
       return {
         backup: await readDataSummary(staged.database),
         current: await readDataSummary(context.database),
-        lostLogCount: await countUnsentLogsMissingFrom(context.database, staged.database),
+        lostLogCount: await countLostLogs(context.database, staged.database),
       };
     });
   });

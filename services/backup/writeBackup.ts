@@ -10,7 +10,6 @@ async function deleteTransientRows(snapshot: SqlDriver): Promise<void> {
   await snapshot.executeScript(`
     PRAGMA foreign_keys = ON;
     DELETE FROM jobs WHERE kind = 'request' OR state IN ('queued', 'running');
-    DELETE FROM stored_values WHERE key = 'logQueuePause';
     DELETE FROM overlays WHERE file_id IS NULL;
     DELETE FROM import_files WHERE kind = 'gpx' AND id NOT IN (SELECT file_id FROM overlays);
     PRAGMA foreign_keys = OFF;

@@ -92,6 +92,13 @@ test('a log that may already be posted is skipped', async () => {
   await expect(exportText()).rejects.toThrow('No logs to export.');
 });
 
+test('a failed log with an unknown outcome is counted for a warning', async () => {
+  await insertLog({ status: 'failed', unconfirmedUserId: 'user' });
+  await insertLog({ status: 'failed' });
+
+  expect(await services.exports.shareFieldNotes()).toMatchObject({ logCount: 2, unconfirmedCount: 1 });
+});
+
 test('a selected log is exported again', async () => {
   const logId = await insertLog({ exportedAt: new Date(1) });
 

@@ -10,6 +10,7 @@ import { t } from '../../locales/i18n';
 import type { LogType } from '../../types/log';
 import type { TypeImage } from '../../types/waypoint';
 import { UserFacingError } from '../errors';
+import { mayBePosted } from '../logs/sendRules';
 import type { ServiceContext } from '../ServiceContext';
 import { isInIdSet } from '../waypoints/conditions';
 
@@ -17,6 +18,8 @@ type FieldNote = Pick<Log, 'type' | 'date' | 'text'> & Pick<Waypoint, 'code' | '
 
 export interface FieldNotesExport {
   logCount: number;
+  /** The logs that an attempt with an unknown outcome may have posted. */
+  unconfirmedCount: number;
   /** Removes the marks that this export set. The share sheet does not report whether the user cancelled it. */
   undo(): Promise<void>;
 }
@@ -40,7 +43,7 @@ function formatFieldNote({ code, typeImage, type, date, text }: FieldNote): stri
   return `${code.replace(/[,"\r\n]/g, ' ')},${time},${typeName},"${text.replaceAll('"', "'")}"\n`;
 }
 
-/** Shares the local and failed logs among logIds, GC codes first. Without logIds, it skips any that may be posted already. */
+/** Shares the local and failed logs among logIds, GC codes first. Without logIds, it skips exported logs and those that need a review. */
 export async function shareFieldNotes(
   { database, platform, changes }: ServiceContext,
   logIds?: string[],
@@ -52,6 +55,8 @@ export async function shareFieldNotes(
       date: logs.date,
       text: logs.text,
       exportedAt: logs.exportedAt,
+      unconfirmedUserId: logs.unconfirmedUserId,
+      requiresReview: logs.requiresReview,
       code: waypoints.code,
       typeImage: waypoints.typeImage,
     })
@@ -83,5 +88,9 @@ export async function shareFieldNotes(
     await setExportedAt(null);
     throw error;
   }
-  return { logCount: notes.length, undo: () => setExportedAt(null) };
+  return {
+    logCount: notes.length,
+    unconfirmedCount: notes.filter(mayBePosted).length,
+    undo: () => setExportedAt(null),
+  };
 }

@@ -98,6 +98,20 @@ describe('export followed by import', () => {
     });
   });
 
+  test('keeps the raw type and the HTML of a TerraCaching stage', async () => {
+    const formatRecord = (code) =>
+      `<wpt lat="52" lon="4"><name>${code}</name><type>TerraCache|Classic Cache</type><extensions><terra:terracache id="7">` +
+      '<terra:name>Lodge</terra:name><terra:description>Stones &amp;amp; logs</terra:description></terra:terracache></extensions></wpt>';
+    await importText(services, 'terra.gpx', `<gpx>${formatRecord('TC99')}${formatRecord('TC991')}</gpx>`);
+    const { rawType } = await findWaypoint(services, 'TC991');
+
+    expect(await findWaypoint(await importExport(), 'TC991')).toMatchObject({
+      kind: 'child',
+      rawType,
+      isDescriptionHtml: true,
+    });
+  });
+
   test('keeps any text of a note', async () => {
     const markup = fc.constantFrom(
       '<',
