@@ -66,7 +66,9 @@ export function SignedInAccounts({ session, sources }: SignedInAccountsProps): R
       </Section>
       <View style={styles.sources}>
         <SectionTitle title={t('accounts.services')} />
-        {sources.length === 0 && refresh.isFetching && <ActivityIndicator aria-label={t('common.loading')} />}
+        {sources.length === 0 && refresh.isFetching && (
+          <ActivityIndicator accessible accessibilityLabel={t('common.loading')} />
+        )}
         {sortedSources.map((source) => (
           <SourceCard key={source.id} source={source} isSessionExpired={session.isExpired} />
         ))}

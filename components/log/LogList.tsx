@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { LogListing } from '../../hooks/logs/useLogQueries';
 import type { LogEntry } from '../../services/logs/logQueries';
@@ -26,6 +27,7 @@ function isSameDay(first: LogEntry, second: LogEntry | undefined): boolean {
 }
 
 export function LogList({ listing, selectedIds, onToggle, onEndReached }: LogListProps): ReactElement {
+  const { bottom } = useSafeAreaInsets();
   const [menuLogId, setMenuLogId] = useState<string | null>(null);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const { entries } = listing;
@@ -42,7 +44,7 @@ export function LogList({ listing, selectedIds, onToggle, onEndReached }: LogLis
         data={entries}
         keyExtractor={({ log }) => log.id}
         maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, { paddingBottom: spacing.lg + bottom }]}
         onEndReached={onEndReached}
         ListHeaderComponent={
           <View style={styles.notice}>
@@ -76,6 +78,6 @@ export function LogList({ listing, selectedIds, onToggle, onEndReached }: LogLis
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xxl },
+  content: { paddingHorizontal: spacing.lg },
   notice: { paddingTop: spacing.xs },
 });
