@@ -34,6 +34,8 @@ test.each([
   ['[A+B][C-A]{F/B}', '323'],
   ['(B×C)(F÷B)(F:C)', '632'],
   ['(B x C)(BxB)0', '640'],
+  ['(B X C)00', '600'],
+  ['Quersumme(DEF)0', '150'],
   ['(A+B*C)00', '700'],
   ['([A+B]*C)00', '900'],
   ['(AB+100)', '112'],
@@ -59,17 +61,24 @@ test.each([
   ['N 52 2A.BCD E 004 5E.DEF', 'N 52° 21.234 E 004° 55.456'],
   ['N 52 22. C D E E 004 53. D E F', 'N 52° 22.345 E 004° 53.456'],
   ['N EB° (A+20).CDE E 00D° EC.(E - A)EF', 'N 52° 21.345 E 004° 53.456'],
+  ['Nord 52° 22.ABC O 004° 53.DEF', 'N 52° 22.123 E 004° 53.456'],
+  ['N: 52° 22.ABC E: 004° 53.DEF', 'N 52° 22.123 E 004° 53.456'],
+  ['N 52° 22.ABC - E 004° 53.DEF', 'N 52° 22.123 E 004° 53.456'],
+  ['N 52° 22.DEF - E E 004° 53.DEF', 'N 52° 22.451 E 004° 53.456'],
   ["N52°22,ABC', E004°53,DEF'", 'N 52° 22.123 E 004° 53.456'],
 ])('%s is %s', (formula, expected) => {
   expect(evaluateFormula(formula, VALUES, CACHE).text).toBe(expected);
 });
 
-test('south and west are negative', () => {
-  expect(evaluateFormula('S 12° C0.000 W 000° AE.000', VALUES, null).coordinates).toEqual({
-    lat: -12.5,
-    lon: -0.25,
-  });
-});
+test.each(['S 12° C0.000 W 000° AE.000', 'South 12° C0.000 West 000° AE.000'])(
+  '%s is negative',
+  (formula) => {
+    expect(evaluateFormula(formula, VALUES, null).coordinates).toEqual({
+      lat: -12.5,
+      lon: -0.25,
+    });
+  },
+);
 
 test.each([
   ['AXY', 'missing', 'X, Y'],
@@ -101,6 +110,7 @@ test('minutes of 60 or more have no position', () => {
 
 test.each([
   ['AB', '12'],
+  ['yyy', '5'],
   ['AB(D*E)', '1220'],
 ])('the decimals %s are flagged and shown as %s', (decimals, expected) => {
   expect(evaluateDecimals(decimals)).toMatchObject({

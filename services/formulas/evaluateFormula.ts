@@ -1,6 +1,6 @@
 import { FAR_FROM_CACHE_M } from '../../config/puzzles';
 import type { Coordinates } from '../../types/geo';
-import { type CoordinatesProblem, isWest, validateCoordinates } from '../../utils/coordinates';
+import { type CoordinatesProblem, isSouth, isWest, validateCoordinates } from '../../utils/coordinates';
 import { getDistanceM } from '../../utils/geodesy';
 import { calculateValues, listDependencies } from './calculatedVariables';
 import {
@@ -39,25 +39,38 @@ interface EvaluatedHalf {
   angle: number | null;
 }
 
-/** A placeholder such as "xxx" takes a value of several digits once, and repeats a single digit. */
-function evaluateDigits(
-  { root, variableNames, isPlaceholder }: ParsedExpression,
-  values: VariableValues,
-): string {
-  const value = values[variableNames[0] ?? ''] ?? '';
-  return toDigits(isPlaceholder && value.length > 1 ? value : evaluateExpression(root, values));
+/** The variables as entered, and with each calculation replaced by its result. */
+interface Variables {
+  values: VariableValues;
+  results: VariableValues;
 }
 
-function evaluateHalf(half: ParsedHalf, values: VariableValues, isNegative: boolean): EvaluatedHalf {
-  const degrees = evaluateDigits(half.degrees, values);
-  const wholeMinutes = evaluateDigits(half.minutes, values);
-  const decimals = evaluateDigits(half.decimals, values);
+/**
+ * A placeholder such as "xxx" repeats a single typed digit, and takes any other value once.
+ * "xxx = A+B" with the result 7 thus has too few decimals and is flagged, where 777 would pass unnoticed.
+ */
+function evaluateDigits(
+  { root, variableNames: [name = ''], isPlaceholder }: ParsedExpression,
+  { values, results }: Variables,
+): string {
+  const isUsedOnce = isPlaceholder && values[name]?.length !== 1;
+  return toDigits(isUsedOnce ? (results[name] ?? '') : evaluateExpression(root, results));
+}
+
+function evaluateHalf(
+  half: ParsedHalf,
+  variables: Variables,
+  hemisphere: 'N' | 'S' | 'E' | 'W',
+): EvaluatedHalf {
+  const degrees = evaluateDigits(half.degrees, variables);
+  const wholeMinutes = evaluateDigits(half.minutes, variables);
+  const decimals = evaluateDigits(half.decimals, variables);
   const minutes = `${wholeMinutes}.${decimals}`;
+  const sign = hemisphere === 'S' || hemisphere === 'W' ? -1 : 1;
   return {
-    text: `${half.hemisphere} ${degrees}° ${minutes}`,
+    text: `${hemisphere} ${degrees}° ${minutes}`,
     decimalCount: decimals.length,
-    angle:
-      Number(wholeMinutes) < 60 ? (Number(degrees) + Number(minutes) / 60) * (isNegative ? -1 : 1) : null,
+    angle: Number(wholeMinutes) < 60 ? (Number(degrees) + Number(minutes) / 60) * sign : null,
   };
 }
 
@@ -88,9 +101,9 @@ export function evaluateFormula(
   let lat: EvaluatedHalf;
   let lon: EvaluatedHalf;
   try {
-    const results = calculateValues(variableNames, values);
-    lat = evaluateHalf(latitude, results, latitude.hemisphere === 'S');
-    lon = evaluateHalf(longitude, results, isWest(longitude.hemisphere, cacheCoordinates));
+    const variables = { values, results: calculateValues(variableNames, values) };
+    lat = evaluateHalf(latitude, variables, isSouth(latitude.hemisphere) ? 'S' : 'N');
+    lon = evaluateHalf(longitude, variables, isWest(longitude.hemisphere, cacheCoordinates) ? 'W' : 'E');
   } catch (error) {
     if (!(error instanceof ExpressionError)) throw error;
     return createFailure(variableNames, { kind: error.kind, value: error.value });

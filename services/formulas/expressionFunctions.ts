@@ -25,10 +25,11 @@ const digitSum: ExpressionFunction = { argumentType: 'number', calculate: getDig
 const digitalRoot: ExpressionFunction = { argumentType: 'number', calculate: getDigitalRoot };
 const letterValue: ExpressionFunction = { argumentType: 'word', calculate: getLetterValue };
 
-/** By lower-case name. qs, iqs and bww are the abbreviations in German listings. */
+/** By lower-case name. quersumme, qs, iqs and bww occur in German listings. */
 export const EXPRESSION_FUNCTIONS = new Map<string, ExpressionFunction>([
   ['digitsum', digitSum],
   ['checksum', digitSum],
+  ['quersumme', digitSum],
   ['qs', digitSum],
   ['digitroot', digitalRoot],
   ['iqs', digitalRoot],

@@ -17,6 +17,8 @@ const OPERAND_START = /^[A-Za-z\d('"]/;
 const OPERAND_END = /[A-Za-z\d)'"]$/;
 const VALID_TOKEN = /^(?:[A-Za-z\d()+*/-]|['"].*['"]$)/;
 const MULTIPLICATION_X = /([A-Z\d)\]}]\s?)x(?=\s?[A-Z\d([{])/g;
+/** The formula field types capitals, so "(B X C)" is as common as "(b x c)". */
+const BRACKETED_MULTIPLICATION_X = /(?<=[([{][^()[\]{}]{0,80}[A-Za-z\d]) [xX] (?=[A-Za-z\d([{])/g;
 
 export interface ParsedExpression {
   root: jsep.Expression;
@@ -39,7 +41,8 @@ function normalizeToken(token: string): string {
 
 /** Between two operands of a calculation, "x" is a multiplication sign. In "1x3" it is a variable. */
 function replaceMultiplicationX(text: string): string {
-  return /[-+*/([{]| x /.test(text) ? text.replace(MULTIPLICATION_X, '$1*') : text;
+  if (!/[-+*/([{]| x /.test(text)) return text;
+  return text.replace(BRACKETED_MULTIPLICATION_X, '*').replace(MULTIPLICATION_X, '$1*');
 }
 
 /** Makes each concatenation an explicit operator, which is the only notation that jsep lacks. */

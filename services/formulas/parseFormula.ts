@@ -1,9 +1,10 @@
 import { MAX_FORMULA_LENGTH } from '../../config/puzzles';
-import { normalizeNotation } from '../../utils/coordinates';
+import { EAST_OR_WEST_SOURCE, normalizeNotation, NORTH_OR_SOUTH_SOURCE } from '../../utils/coordinates';
 import { FUNCTION_NAME_SOURCE } from './expressionFunctions';
 import { type ParsedExpression, parseExpression } from './parseExpression';
 
 export interface ParsedHalf {
+  /** As written: a letter or a word, and what separates it from the degrees. */
   hemisphere: string;
   degrees: ParsedExpression;
   minutes: ParsedExpression;
@@ -26,14 +27,14 @@ export const OPERATOR_SOURCE = '[-+*/×·•∙÷:]';
 // Each group captures its separators too, so that the lengths of the groups add up to their offsets.
 const DEGREES = String.raw`([^\s°.,]{1,80}?)(\s?°\.?\s?|\s)`;
 const MINUTES = String.raw`([^°.,\n]{1,80}?)([.,]\s?)`;
-const ANY_DECIMALS = String.raw`[^°.,'\n]{0,120}[^°.,'\s/;|&](?<! [au]nd)`;
-const BETWEEN_HALVES = String.raw`'?\s?(?:[,;/|&]|[au]nd)?\s?(?<=[\s',;/|&>]|\d(?=[EWO]\s?\d))`;
+const ANY_DECIMALS = String.raw`[^°.,'\n]{0,120}[^°.,'\s/;|&-](?<! [au]nd)`;
+const BETWEEN_HALVES = String.raw`'?\s?(?:[,;/|&]|[au]nd|-(?=\s))?\s?(?<=[\s',;/|&>]|\d(?=[EWO]\s?\d))`;
 
 /** lastDecimalsSource decides where the formula ends. */
 export function createFormulaPattern(lastDecimalsSource: string): RegExp {
   return new RegExp(
-    String.raw`^([NSns]\s?)${DEGREES}${MINUTES}(${ANY_DECIMALS})(${BETWEEN_HALVES})` +
-      String.raw`([EWOewo]\s?)${DEGREES}${MINUTES}(${lastDecimalsSource})`,
+    String.raw`^(${NORTH_OR_SOUTH_SOURCE}:?\s?)${DEGREES}${MINUTES}(${ANY_DECIMALS})(${BETWEEN_HALVES})` +
+      String.raw`(${EAST_OR_WEST_SOURCE}:?\s?)${DEGREES}${MINUTES}(${lastDecimalsSource})`,
   );
 }
 
@@ -74,7 +75,7 @@ function parseHalf([
   const minutes = parseExpression(minutesText);
   const decimals = parseExpression(decimalsText);
   if (!degrees || !minutes || !decimals) return null;
-  return { hemisphere: hemisphere.trim().toUpperCase(), degrees, minutes, decimals };
+  return { hemisphere, degrees, minutes, decimals };
 }
 
 /** Returns null when text is not a position in degrees and decimal minutes whose parts are expressions. */

@@ -1,5 +1,6 @@
 import type { Coordinates } from '../../types/geo';
 import { extractText } from '../html';
+import { isSouth, isWest } from './hemispheres';
 import { normalizeNotation } from './normalizeNotation';
 import { type CoordinatePattern, FIELD_PATTERNS, PROSE_PATTERNS } from './patterns';
 
@@ -15,17 +16,6 @@ export interface CoordinatesMatch {
 }
 
 type Candidate = CoordinatesResult & { index: number; endIndex: number };
-
-const SOUTH = /^[-Ss]|[Ss](?:outh|OUTH|[üu]d|[ÜU]D)?$/;
-const WEST = /^-|[Ww]/;
-const LETTER_O = /^[Oo](?![A-Za-z])|[^A-Za-z][Oo]$/;
-
-/** "O" is east in German and Dutch, and west in French, Spanish and Portuguese. */
-export function isWest(longitudeText: string, reference: Coordinates | null): boolean {
-  return (
-    WEST.test(longitudeText) || (LETTER_O.test(longitudeText) && reference !== null && reference.lon < 0)
-  );
-}
 
 /** lat or lon is null when its minutes or seconds were 60 or more. */
 export function validateCoordinates(lat: number | null, lon: number | null): CoordinatesResult {
@@ -52,7 +42,7 @@ function findCandidates(
       const [matchedText, latitude = '', longitude = ''] = match;
       return {
         ...validateCoordinates(
-          readHalf(pattern, latitude, SOUTH.test(latitude)),
+          readHalf(pattern, latitude, isSouth(latitude)),
           readHalf(pattern, longitude, isWest(longitude, reference)),
         ),
         index: match.index,
@@ -79,7 +69,8 @@ export function getCoordinatesKey({ lat, lon }: Coordinates): string {
 export function findCoordinates(normalizedText: string, reference: Coordinates | null): CoordinatesMatch[] {
   const matchesByKey = new Map<string, CoordinatesMatch>();
   for (const { coordinates, index, endIndex } of findCandidates(normalizedText, PROSE_PATTERNS, reference)) {
-    if (!coordinates) continue;
+    // A listing writes 0,0 for a position that is unknown.
+    if (!coordinates || (coordinates.lat === 0 && coordinates.lon === 0)) continue;
     const key = getCoordinatesKey(coordinates);
     if (!matchesByKey.has(key)) matchesByKey.set(key, { coordinates, index, endIndex });
   }

@@ -2,7 +2,6 @@ export {
   type CoordinatesProblem,
   findCoordinates,
   getCoordinatesKey,
-  isWest,
   parseCoordinates,
   readCoordinates,
   scanCoordinates,
@@ -15,4 +14,5 @@ export {
   keepHalvesUnbroken,
   toCoordinates,
 } from './formatCoordinates';
+export { EAST_OR_WEST_SOURCE, isSouth, isWest, NORTH_OR_SOUTH_SOURCE } from './hemispheres';
 export { normalizeNotation } from './normalizeNotation';

@@ -1,5 +1,13 @@
 // Every quantifier here is bounded. The input has passed through normalizeNotation.
 
+import {
+  createWordsSource,
+  EAST_OR_WEST_SOURCE,
+  NORTH_OR_SOUTH_SOURCE,
+  SOUTH_SOURCE,
+  WEST_SOURCE,
+} from './hemispheres';
+
 export interface CoordinatePattern {
   /** Captures the latitude and then the longitude, each with its hemisphere or sign. */
   source: string;
@@ -7,22 +15,19 @@ export interface CoordinatePattern {
   toDegrees(digitRuns: string[]): number | null;
 }
 
-function joinWords(words: string[]): string {
-  return words.flatMap((word) => [word, word.toUpperCase(), word.toLowerCase()]).join('|');
-}
-
-const NORTH_OR_SOUTH = `(?:${joinWords(['North', 'South', 'Noord', 'Nord', 'Süd', 'Sud', 'N', 'S'])})`;
-const EAST_OR_WEST = `(?:${joinWords(['East', 'West', 'Oost', 'Ost', 'Est', 'E', 'W', 'O'])})`;
-const LONGITUDE_LABEL = `(?:(?:${joinWords(['Longitude', 'Long', 'Lon', 'Lng'])})\\.?\\s?[:=]?\\s?)?`;
-const SEPARATOR = String.raw`\s?(?:(?:[,;/|&-]|and|und)\s?)?${LONGITUDE_LABEL}`;
+const LONGITUDE_LABEL = String.raw`(?:${createWordsSource(['Longitude', 'Long', 'Lon', 'Lng'])}\.?\s?[:=]?\s?)?`;
+const SEPARATOR = String.raw`\s?(?:(?:[,;/\\|&.·•—]|--?|and|und|en|et)\s?)?${LONGITUDE_LABEL}`;
 
 /** An upper-case letter may follow a lower-case one, because inline tags join words: "<b>Final</b>N 52°". */
 const WORD_START = '(?<![A-Z])(?!(?<=[a-zà-ÿ])[a-z])';
 const NUMBER_START = String.raw`(?<!\d[.,]?)`;
 const NUMBER_END = String.raw`(?!\d|[.,]\d{1,3}(?!\d))`;
-/** Fewer than three decimals before a letter or a bracket are the start of a formula. */
-const NOT_FORMULA = String.raw`(?:(?<=\d{3}|[°'"])|(?![([?*_A-Za-z]))`;
-const DEGREES = String.raw`\d{1,3}(?:\s?[°*o^:]\s?|\s)`;
+/** A variable, a calculation or a blank in place of the remaining decimals: "53.4AB", "53.4 A B", "53.4...". */
+const MISSING_DECIMALS = String.raw`[([A-Za-z]|\s?(?:[?*_#…]|\.\.)| (?:[A-Z\d]{1,2}(?![\wà-ÿ°]| [a-z]{2})|[([][A-Z\d]{1,3} ?[-+*/×:)\]])`;
+/** A variable that is added to the decimals: "53.456 + A". */
+const ADDED_VARIABLE = String.raw`'? ?\+ ?(?:[A-Z]{1,3}\b|[([])`;
+const NOT_FORMULA = String.raw`(?:(?<=\d{3}|[°'"])|(?!${MISSING_DECIMALS}))(?!${ADDED_VARIABLE})`;
+const DEGREES = String.raw`\d{1,3}(?:\s?(?:[°*o^:]|deg|Grad)\s?|[\s-])`;
 
 function addSexagesimal(degrees: number, minutes: number, seconds: number): number | null {
   return minutes < 60 && seconds < 60 ? degrees + minutes / 60 + seconds / 3600 : null;
@@ -45,10 +50,10 @@ function createHemispherePatterns(
   angle: string,
   toDegrees: CoordinatePattern['toDegrees'],
 ): CoordinatePattern[] {
-  const prefixedLatitude = String.raw`${WORD_START}(${NORTH_OR_SOUTH}[:.]?\s?${angle})`;
-  const prefixedLongitude = String.raw`(${EAST_OR_WEST}[:.]?\s?${angle})${NUMBER_END}${NOT_FORMULA}`;
-  const suffixedLatitude = String.raw`${NUMBER_START}(${angle}\s?${NORTH_OR_SOUTH})`;
-  const suffixedLongitude = String.raw`(${angle}\s?${EAST_OR_WEST})(?![A-Za-zà-ÿ])`;
+  const prefixedLatitude = String.raw`${WORD_START}(${NORTH_OR_SOUTH_SOURCE}[:.]?\s?${angle})`;
+  const prefixedLongitude = String.raw`(${EAST_OR_WEST_SOURCE}[:.]?\s?${angle})${NUMBER_END}${NOT_FORMULA}`;
+  const suffixedLatitude = String.raw`${NUMBER_START}(${angle}\s?${NORTH_OR_SOUTH_SOURCE})`;
+  const suffixedLongitude = String.raw`(${angle}\s?${EAST_OR_WEST_SOURCE})(?![A-Za-zà-ÿ])`;
   return [
     { source: prefixedLatitude + SEPARATOR + prefixedLongitude, toDegrees },
     { source: suffixedLatitude + SEPARATOR + suffixedLongitude, toDegrees },
@@ -57,8 +62,8 @@ function createHemispherePatterns(
 
 function createSignedPattern(number: string, separator: string): CoordinatePattern {
   // A lone hemisphere beside the pair would contradict its sign.
-  const start = String.raw`(?<![\w.-]|\d,|(?:^|\s)[Ss]\s)`;
-  const end = String.raw`(?!\d|\.\d|°?\s?[Ww]\b)`;
+  const start = String.raw`(?<![\w.-]|\d,|(?:^|[\s(])${SOUTH_SOURCE}[:.]?\s)`;
+  const end = String.raw`(?!\d|\.\d|°?\s?${WEST_SOURCE}\b)`;
   return {
     source: `${start}([-+]?${number})°?${separator}([-+]?${number})${end}°?`,
     toDegrees: convertDegrees,
@@ -66,10 +71,10 @@ function createSignedPattern(number: string, separator: string): CoordinatePatte
 }
 
 function createPatterns(decimalDigitCount: string): CoordinatePattern[] {
-  const separator = String.raw`(?:\s?[,;/]\s?|\s)${LONGITUDE_LABEL}`;
+  const separator = String.raw`(?:\s?[,;/&]\s?|\s)${LONGITUDE_LABEL}`;
   return [
     ...createHemispherePatterns(
-      String.raw`(?:${DEGREES}\d{1,2}(?:[.,]\d{1,8}|\s?[.,']?\s?(?<!\d)\d{3})|\d{1,3}\.\d{2}\.\d{3})(?:\s?')?`,
+      String.raw`(?:${DEGREES}\d{1,2}(?:[.,]\d{1,8}|\s?(?:[.,]|'[.,]?)?\s?(?<!\d)\d{3})|\d{1,3}\.\d{2}\.\d{3})(?:\s?')?`,
       convertMinutes,
     ),
     ...createHemispherePatterns(
