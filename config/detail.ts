@@ -5,3 +5,6 @@ export const MAX_HTML_TAG_COUNT = 6000;
 
 /** Elements nested deeper than this keep only their text, because the renderer recurses. */
 export const MAX_HTML_DEPTH = 24;
+
+/** Lists and quotations nested deeper than this are not indented further. */
+export const MAX_HTML_INDENT_COUNT = 3;

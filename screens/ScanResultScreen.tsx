@@ -17,7 +17,7 @@ export function ScanResultScreen({ route }: ScreenProps<'ScanResult'>): ReactEle
   const navigation = useAppNavigation();
   const query = useScanResult(waypointId);
   const [chosenMatches, setChosenMatches] = useState<ScanMatch[] | null>(null);
-  const addition = useAddScanMatches(waypointId, (matches) => {
+  const addMutation = useAddScanMatches(waypointId, (matches) => {
     showMessage(t('scan.added', { count: matches.length }));
     navigation.goBack();
   });
@@ -49,8 +49,8 @@ export function ScanResultScreen({ route }: ScreenProps<'ScanResult'>): ReactEle
           <Button
             title={t('scan.add', { count: selectedMatches.length })}
             isDisabled={selectedMatches.length === 0}
-            isLoading={addition.isPending || addition.isSuccess}
-            onPress={() => addition.mutate(selectedMatches)}
+            isLoading={addMutation.isPending || addMutation.isSuccess}
+            onPress={() => addMutation.mutate(selectedMatches)}
           />
         )
       }

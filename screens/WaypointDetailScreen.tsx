@@ -3,14 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { DeletedWaypointState } from '../components/detail/DeletedWaypointState';
-import { useDetailMenuItems } from '../components/detail/useDetailMenuItems';
 import { WaypointDetailView } from '../components/detail/WaypointDetailView';
 import { IconButton } from '../components/ui/IconButton';
 import { QueryState } from '../components/ui/QueryState';
 import { Screen } from '../components/ui/Screen';
+import { useDetailMenuItems } from '../hooks/detail/useDetailMenuItems';
 import { useShareWaypoint } from '../hooks/detail/useShareWaypoint';
 import { useWaypointDetail } from '../hooks/detail/useWaypointDetail';
 import { useAppNavigation } from '../hooks/useAppNavigation';
+import { useScrollToFocusedInput } from '../hooks/useScrollToFocusedInput';
 import type { ScreenProps } from '../types/navigation';
 
 export function WaypointDetailScreen({ route }: ScreenProps<'WaypointDetail'>): ReactElement {
@@ -18,6 +19,7 @@ export function WaypointDetailScreen({ route }: ScreenProps<'WaypointDetail'>): 
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const shareWaypoint = useShareWaypoint();
+  const scrollViewRef = useScrollToFocusedInput();
   const query = useWaypointDetail(waypointId);
   const detail = query.data;
   const menuItems = useDetailMenuItems(detail, navigation.goBack);
@@ -34,7 +36,7 @@ export function WaypointDetailScreen({ route }: ScreenProps<'WaypointDetail'>): 
       <QueryState query={query}>
         {() =>
           detail ? (
-            <ScrollView key={waypointId} keyboardShouldPersistTaps="handled">
+            <ScrollView key={waypointId} ref={scrollViewRef} keyboardShouldPersistTaps="handled">
               <WaypointDetailView
                 detail={detail}
                 onSelectWaypoint={(id) => navigation.push('WaypointDetail', { waypointId: id })}

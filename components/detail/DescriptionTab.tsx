@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { WaypointDetail } from '../../services/detail/detailService';
-import { convertTextToHtml } from '../../services/detail/sanitizeHtml';
+import { convertTextToHtml } from '../../services/detail/convertToHtml';
 import { spacing } from '../../style/theme';
 import { Chip } from '../ui/Chip';
 import { ChipGroup } from '../ui/ChipGroup';

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useDetailMenuItems } from '../../hooks/detail/useDetailMenuItems';
 import { useTarget } from '../../hooks/map/useTarget';
 import { useExternalNavigation } from '../../hooks/navigation/useExternalNavigation';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -9,11 +10,10 @@ import type { WaypointDetail } from '../../services/detail/detailService';
 import { getDisplayCoordinates, getDisplayName } from '../../services/waypoints/derivedColumns';
 import { spacing } from '../../style/theme';
 import { AddToListSheet } from '../list/AddToListSheet';
+import { ActionButton } from '../ui/ActionButton';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { MenuSheet } from '../ui/MenuSheet';
-import { ActionButton } from './ActionButton';
-import { useDetailMenuItems } from './useDetailMenuItems';
 
 /** In a narrower window, the title of a full-size button wraps. */
 const MIN_FULL_SIZE_WIDTH = 360;

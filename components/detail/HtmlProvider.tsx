@@ -11,12 +11,14 @@ import { useOpenLink } from '../../hooks/detail/useOpenLink';
 import type { Colours } from '../../style/colours';
 import { MONOSPACE_FONT, spacing, typography, useTheme } from '../../style/theme';
 import { HtmlImage } from './HtmlImage';
+import { HtmlTable } from './HtmlTable';
+import { HtmlTableCell } from './HtmlTableCell';
 
 const renderImage: CustomBlockRenderer = ({ tnode }) => (
   <HtmlImage uri={tnode.attributes.src ?? ''} alt={tnode.attributes.alt ?? ''} />
 );
 
-const RENDERERS = { img: renderImage };
+const RENDERERS = { img: renderImage, table: HtmlTable, td: HtmlTableCell, th: HtmlTableCell };
 const TEXT_PROPS = { selectable: true };
 const SYSTEM_FONTS = [...defaultSystemFonts, MONOSPACE_FONT];
 

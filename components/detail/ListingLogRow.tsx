@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { ListingLog } from '../../database/schema/listings';
-import { convertLogToHtml } from '../../services/detail/sanitizeHtml';
+import { convertLogToHtml } from '../../services/detail/convertToHtml';
 import { spacing } from '../../style/theme';
 import { formatDay } from '../../utils/days';
 import { LogTypeIcon } from '../log/LogTypeIcon';

@@ -2,20 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TYPE_IMAGE_SYMBOLS } from '../../style/waypointColours';
-import type { TypeImage } from '../../types/waypoint';
+import { type TypeImage, WAYPOINT_TYPES } from '../../types/waypoint';
 import { ChipChoice } from './ChipChoice';
 
 const CHILD_TYPE_IMAGES: TypeImage[] = ['stage', 'question', 'final', 'parking', 'trailhead', 'reference'];
-export const CACHE_TYPE_IMAGES: TypeImage[] = [
-  'traditional',
-  'multi',
-  'mystery',
-  'virtual',
-  'event',
-  'earth',
-  'letterbox',
-  'wherigo',
-];
+export const CACHE_TYPE_IMAGES: TypeImage[] = WAYPOINT_TYPES.filter(
+  (type) => type !== 'other' && type !== 'userPoint',
+);
 const PLAIN_TYPE_IMAGES: TypeImage[] = [
   'userPoint',
   'parking',

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useWaypointDetail } from '../../hooks/detail/useWaypointDetail';
 import { useBackButton } from '../../hooks/useBackButton';
+import { useScrollToFocusedInput } from '../../hooks/useScrollToFocusedInput';
 import { spacing } from '../../style/theme';
 import { QueryState } from '../ui/QueryState';
 import { SHEET_APPEARANCE } from '../ui/sheetAppearance';
@@ -38,6 +39,7 @@ export function WaypointDetailSheet({
   const window = useWindowDimensions();
   const isFocused = useIsFocused();
   const query = useWaypointDetail(waypointId);
+  const scrollViewRef = useScrollToFocusedInput();
   const sheetRef = useRef<BottomSheet>(null);
   const [summaryHeight, setSummaryHeight] = useState(ESTIMATED_SUMMARY_HEIGHT);
   const [isExpanded, setIsExpanded] = useState(false);
@@ -88,7 +90,7 @@ export function WaypointDetailSheet({
       onChange={(index) => setIsExpanded(index === EXPANDED_INDEX)}
       onClose={onClose}
     >
-      <BottomSheetScrollView key={waypointId} keyboardShouldPersistTaps="handled">
+      <BottomSheetScrollView key={waypointId} ref={scrollViewRef} keyboardShouldPersistTaps="handled">
         <QueryState query={query}>
           {(detail) =>
             detail ? (

@@ -56,7 +56,6 @@ export function WaypointDetailView({
   const navigation = useAppNavigation();
   const { setTarget } = useTarget();
   const ownLogs = useOwnLogs(waypoint.id).data ?? [];
-  // It lives here so that a note whose write failed survives a change of tab.
   const note = useNote(detail.details);
   const [tab, setTab] = useState<DetailTab>('description');
 

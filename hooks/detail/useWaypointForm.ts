@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showMessage } from '../../contexts/snackbarStore';
+import { setUnsavedText, useUnsavedTextStore } from '../../contexts/unsavedTextStore';
 import type { WaypointDetail } from '../../services/detail/detailService';
 import type { WaypointEdit } from '../../services/detail/editService';
 import {
@@ -17,6 +18,7 @@ import { toCoordinates } from '../../utils/coordinates';
 import { useAppNavigation } from '../useAppNavigation';
 import { useDiscardConfirmation } from '../useDiscardConfirmation';
 import { useServiceMutation } from '../useServiceMutation';
+import { getNoteKey } from './useNote';
 
 export interface WaypointFormSubject {
   /** null for a new waypoint. */
@@ -35,19 +37,24 @@ export interface WaypointForm {
 export function useWaypointForm({ detail, parent, initialCoordinates }: WaypointFormSubject): WaypointForm {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const [storedValues] = useState(() => detail && getFormValues(detail));
+  const unsavedNote = useUnsavedTextStore((state) => detail && state[getNoteKey(detail.waypoint.id)]);
   const [initialValues] = useState(() =>
-    detail ? getFormValues(detail) : getBlankFormValues(parent ? 'stage' : 'userPoint', initialCoordinates),
+    storedValues
+      ? { ...storedValues, note: unsavedNote?.text ?? storedValues.note }
+      : getBlankFormValues(parent ? 'stage' : 'userPoint', initialCoordinates),
   );
   const cache = parent ?? (detail?.waypoint.isUserCreated ? null : detail?.waypoint);
   const reference = cache ? toCoordinates(cache.lat, cache.lon) : null;
 
-  const saving = useServiceMutation(
+  const saveMutation = useServiceMutation(
     async ({ edits }, edit: WaypointEdit) => {
       if (detail) await edits.update(detail.waypoint.id, edit);
       else await edits.create(parent?.id ?? null, edit);
     },
     {
       onSuccess() {
+        if (detail) setUnsavedText(getNoteKey(detail.waypoint.id), undefined);
         markAsSaved();
         showMessage(t('detail.edit.saved'));
         navigation.goBack();
@@ -65,9 +72,9 @@ export function useWaypointForm({ detail, parent, initialCoordinates }: Waypoint
       );
       return error ? { coordinates: error } : {};
     },
-    onSubmit: (values) => saving.mutate(buildEdit(values, detail && initialValues, reference)),
+    onSubmit: (values) => saveMutation.mutate(buildEdit(values, storedValues, reference)),
   });
   const markAsSaved = useDiscardConfirmation(form.dirty);
 
-  return { form, reference, isSaving: saving.isPending || saving.isSuccess };
+  return { form, reference, isSaving: saveMutation.isPending || saveMutation.isSuccess };
 }

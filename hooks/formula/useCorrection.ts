@@ -9,7 +9,7 @@ import { useServiceMutation } from '../useServiceMutation';
 /** Returns the function that corrects cache. It offers Undo, because it may replace an earlier solution. */
 export function useCorrection(cache: Waypoint): (coordinates: Coordinates) => void {
   const { t } = useTranslation();
-  const undoing = useServiceMutation(({ edits }, coordinates: Coordinates | null) =>
+  const undoMutation = useServiceMutation(({ edits }, coordinates: Coordinates | null) =>
     edits.setCorrectedCoordinates(cache.id, coordinates),
   );
   return useServiceMutation(
@@ -21,7 +21,7 @@ export function useCorrection(cache: Waypoint): (coordinates: Coordinates) => vo
       onSuccess: (previousCoordinates) =>
         showMessage(t('formulas.correctedSaved'), {
           title: t('common.actions.undo'),
-          onPress: () => undoing.mutate(previousCoordinates),
+          onPress: () => undoMutation.mutate(previousCoordinates),
         }),
     },
   ).mutate;

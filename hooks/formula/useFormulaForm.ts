@@ -30,7 +30,7 @@ export function useFormulaForm(cache: Waypoint, child: WaypointDetail | null): F
     onSubmit: () => undefined,
   });
   const markAsSaved = useDiscardConfirmation(form.dirty);
-  const saving = useServiceMutation(({ formulas }, values: FormulaFormValues) =>
+  const saveMutation = useServiceMutation(({ formulas }, values: FormulaFormValues) =>
     formulas.save({
       ...values,
       name: values.name.trim() || t(`common.types.${values.typeImage}`),
@@ -41,9 +41,9 @@ export function useFormulaForm(cache: Waypoint, child: WaypointDetail | null): F
 
   return {
     form,
-    isSaving: saving.isPending || saving.isSuccess,
+    isSaving: saveMutation.isPending || saveMutation.isSuccess,
     save: (onSaved) =>
-      saving.mutate(form.values, {
+      saveMutation.mutate(form.values, {
         onSuccess(waypointId) {
           markAsSaved();
           onSaved(waypointId);

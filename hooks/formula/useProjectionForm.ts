@@ -48,7 +48,7 @@ export function useProjectionForm(waypoint: Waypoint | null): ProjectionForm {
   const parentId = waypoint?.kind === 'cache' ? waypoint.id : (waypoint?.parentId ?? null);
   const getOrigin = (values: ProjectionValues) => (values.isFromWaypoint ? waypointCoordinates : position);
 
-  const saving = useServiceMutation(
+  const saveMutation = useServiceMutation(
     ({ edits }, { values, origin }: { values: ProjectionValues; origin: Coordinates }) =>
       edits.create(parentId, {
         name: values.name.trim() || t('formulas.projection.name'),
@@ -83,7 +83,7 @@ export function useProjectionForm(waypoint: Waypoint | null): ProjectionForm {
     }),
     onSubmit(values) {
       const origin = getOrigin(values);
-      if (origin) saving.mutate({ values, origin });
+      if (origin) saveMutation.mutate({ values, origin });
     },
   });
   const { bearing, distance, name } = form.values;
@@ -95,6 +95,6 @@ export function useProjectionForm(waypoint: Waypoint | null): ProjectionForm {
     waypointCoordinates,
     origin,
     result: getResult(origin, form.values),
-    isSaving: saving.isPending || saving.isSuccess,
+    isSaving: saveMutation.isPending || saveMutation.isSuccess,
   };
 }

@@ -41,7 +41,7 @@ export function useListVariables(listId: string): UseQueryResult<ListVariables |
 /** Results use the typed value at once, so that a busy database never leaves an outdated position to tap. */
 export function useVariableText(owner: VariableOwner, name: string, storedValue: string): AutosavedText {
   const queryClient = useQueryClient();
-  return useAutosavedText(storedValue, ({ formulas }, value) => {
+  return useAutosavedText(`variable/${owner.id}/${name}`, storedValue, ({ formulas }, value) => {
     const filter = { queryKey: [SCOPES_KEY] };
     void queryClient.cancelQueries(filter);
     queryClient.setQueriesData<VariableScope[]>(filter, (scopes) =>

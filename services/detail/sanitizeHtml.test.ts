@@ -1,4 +1,4 @@
-import { convertLogToHtml, convertTextToHtml, sanitizeHtml } from './sanitizeHtml';
+import { sanitizeHtml } from './sanitizeHtml';
 
 const sanitize = (html) => sanitizeHtml(html, (colour) => (colour === 'red' ? '#C00' : null)).html;
 
@@ -58,24 +58,20 @@ test('deep nesting is flattened and keeps its text', () => {
   expect(sanitize(`${'<b>'.repeat(2000)}clue`)).toBe(`${'<b>'.repeat(24)}clue${'</b>'.repeat(24)}`);
 });
 
-test('a document with too many tags becomes plain text', () => {
-  expect(sanitize('<b>a</b>'.repeat(4000))).toBe('a'.repeat(4000));
+test('a document with too many tags becomes one text node', () => {
+  expect(sanitize('<p>a</p>'.repeat(4000))).toBe(`<div style="white-space:pre">${'a\n'.repeat(3999)}a</div>`);
 });
 
-test('plain text keeps its angle brackets and line breaks', () => {
-  expect(convertTextToHtml('A <b> B\r\nC')).toBe('A &lt;b&gt; B<br>C');
+test('nested small text is made smaller once', () => {
+  expect(sanitize('<small><small><sub>clue')).toBe('<small>clue</small>');
 });
 
-test('an address in plain text becomes a link without the full stop', () => {
-  expect(convertTextToHtml('See https://example.com/a.')).toBe(
-    'See <a href="https://example.com/a">https://example.com/a</a>.',
+test('nested quotations are indented three times', () => {
+  expect(sanitize(`${'<blockquote>'.repeat(4)}clue`)).toBe(
+    `${'<blockquote>'.repeat(3)}<br>clue${'</blockquote>'.repeat(3)}`,
   );
 });
 
-test.each([
-  ['Loved it <3\nThanks', 'Loved it &lt;3<br>Thanks'],
-  ['[b]Found[/b] [color=red]it[/color]', 'Found it'],
-  ['<p>Found</p>\n<p>it</p>', '<p>Found</p>\n<p>it</p>'],
-])('the log %j becomes %j', (text, expected) => {
-  expect(convertLogToHtml(text)).toBe(expected);
+test('the cells of a flattened table stay apart', () => {
+  expect(sanitize(`${'<div>'.repeat(24)}<table><tr><td>1</td><td>2</td></tr></table>`)).toContain('<br> 1 2');
 });

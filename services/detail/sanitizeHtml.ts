@@ -1,7 +1,7 @@
 import { escapeUTF8 } from 'entities/escape';
 import { Parser } from 'htmlparser2';
 
-import { MAX_HTML_DEPTH, MAX_HTML_TAG_COUNT } from '../../config/detail';
+import { MAX_HTML_DEPTH, MAX_HTML_INDENT_COUNT, MAX_HTML_TAG_COUNT } from '../../config/detail';
 import { extractText } from '../../utils/html';
 import { getSafeLink } from '../../utils/links';
 
@@ -9,6 +9,8 @@ const KEPT_TAG_NAMES =
   /^(?:b|big|blockquote|code|dd|del|div|dl|dt|em|h[1-6]|i|li|ol|p|pre|s|small|strike|strong|sub|sup|table|td|th|tr|tt|u|ul)$/;
 const BLOCK_TAG_NAMES = /^(?:address|article|caption|center|details|fieldset|figure|form|section|summary)$/;
 const HIDDEN_TAG_NAMES = /^(?:iframe|script|style|svg|template|title)$/;
+const RESIZING_TAG_NAMES = /^(?:big|small|sub|sup)$/;
+const INDENTING_TAG_NAMES = /^(?:blockquote|dd|ol|ul)$/;
 const EMBEDDED_IMAGE = /^data:image\/(?:png|jpe?g|gif|webp);base64,/i;
 
 export interface SanitizedHtml {
@@ -31,6 +33,23 @@ function getColourAttribute(attributes: Record<string, string>, mapColour: Colou
   const cssColour = /(?:^|;)\s*color\s*:([^;!]+)/i.exec(attributes.style ?? '')?.[1] ?? attributes.color;
   const colour = cssColour && mapColour(cssColour.trim());
   return colour ? ` style="color:${escapeUTF8(colour)}"` : '';
+}
+
+/** Each level of these elements shrinks the text or its column, until nothing is legible. */
+function isNestedTooDeeply(tagName: string, openTagNames: string[]): boolean {
+  const hasReachedLimit = (pattern: RegExp, limit: number) =>
+    pattern.test(tagName) && openTagNames.filter((name) => pattern.test(name)).length >= limit;
+  return (
+    openTagNames.length >= MAX_HTML_DEPTH ||
+    hasReachedLimit(RESIZING_TAG_NAMES, 1) ||
+    hasReachedLimit(INDENTING_TAG_NAMES, MAX_HTML_INDENT_COUNT)
+  );
+}
+
+/** Returns the markup that keeps the text of a dropped element apart from the text before it. */
+function getSeparator(tagName: string): string {
+  if (/^(?:blockquote|dd|div|li|p|tr)$/.test(tagName)) return '<br>';
+  return /^t[dh]$/.test(tagName) ? ' ' : '';
 }
 
 /** Returns the opening and closing markup that replace an element. */
@@ -57,12 +76,14 @@ function rewriteElement(
  */
 export function sanitizeHtml(html: string, mapColour: ColourMapper): SanitizedHtml {
   if (html.split('<', MAX_HTML_TAG_COUNT + 2).length > MAX_HTML_TAG_COUNT + 1) {
-    return { html: convertTextToHtml(extractText(html).replace(/\n+/g, '\n')), remoteImageCount: 0 };
+    // One text node: a <br> for each line would again be a view for each tag.
+    const text = extractText(html).replace(/\n+/g, '\n').trim();
+    return { html: `<div style="white-space:pre">${escapeUTF8(text)}</div>`, remoteImageCount: 0 };
   }
 
   const parts: string[] = [];
   const closingTags: string[] = [];
-  let depth = 0;
+  const openTagNames: string[] = [];
   let hiddenDepth = 0;
   let remoteImageCount = 0;
 
@@ -78,47 +99,22 @@ export function sanitizeHtml(html: string, mapColour: ColourMapper): SanitizedHt
       if (hiddenDepth > 0 || HIDDEN_TAG_NAMES.test(tagName)) return void hiddenDepth++;
       if (tagName === 'br' || tagName === 'hr') parts.push(`<${tagName}>`);
       if (tagName === 'img') addImage(attributes);
-      const [openingTag, closingTag] =
-        depth < MAX_HTML_DEPTH
-          ? rewriteElement(tagName, attributes, mapColour)
-          : [/^(?:p|div|li|tr)$/.test(tagName) ? '<br>' : '', ''];
+      const [openingTag, closingTag] = isNestedTooDeeply(tagName, openTagNames)
+        ? [getSeparator(tagName), '']
+        : rewriteElement(tagName, attributes, mapColour);
       parts.push(openingTag);
       closingTags.push(closingTag);
-      if (closingTag) depth++;
+      if (closingTag) openTagNames.push(tagName);
     },
     onclosetag() {
       if (hiddenDepth > 0) return void hiddenDepth--;
       const closingTag = closingTags.pop() ?? '';
       parts.push(closingTag);
-      if (closingTag) depth--;
+      if (closingTag) openTagNames.pop();
     },
     ontext(text) {
       if (hiddenDepth === 0) parts.push(escapeUTF8(text));
     },
   }).end(html);
   return { html: parts.join(''), remoteImageCount };
-}
-
-/** Keeps the line breaks of plain text, and turns its web addresses into links. */
-export function convertTextToHtml(text: string): string {
-  return text
-    .trim()
-    .split(/(https?:\/\/[^\s<>"[\]]{0,2000}[^\s<>"[\].,;:!?)])/)
-    .map((part, index) =>
-      index % 2 === 1
-        ? `<a href="${escapeUTF8(part)}">${escapeUTF8(part)}</a>`
-        : escapeUTF8(part).replace(/\r?\n/g, '<br>'),
-    )
-    .join('');
-}
-
-/** A log does not say whether it is HTML, BBCode or plain text. */
-export function convertLogToHtml(text: string): string {
-  const textWithoutBbCode = text
-    .replace(/\[url=([^\]\s]{1,2000})\]/gi, '$1 ')
-    .replace(/\[\/?(?:b|i|u|s|url|quote|code|center|color|size|font)(?:=[^\]]{1,40})?\]/gi, '');
-  const isHtml =
-    /<\/(?:p|div|a|b|i|em|strong|span|font)>|<(?:p|br|img)\b[^<>]{0,2000}>|&(?:#\d+|[a-z]{2,8});/i.test(text);
-  if (!isHtml) return convertTextToHtml(textWithoutBbCode);
-  return /<(?:p|br|div)\b/i.test(text) ? textWithoutBbCode : textWithoutBbCode.replace(/\r?\n/g, '<br>');
 }

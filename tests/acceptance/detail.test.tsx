@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { Image } from 'react-native';
+import { Image, StyleSheet } from 'react-native';
 
+import { useUnsavedTextStore } from '../../contexts/unsavedTextStore';
 import { formatCache, formatGpx } from '../../dev/demo/pocketQueryXml';
 import { closeApp, enterText, openScreen, press, renderApp } from '../support/app';
 import { importFixture, importText } from '../support/imports';
@@ -100,17 +101,94 @@ test('a typed note survives the app being closed at once', async () => {
   expect(screen.getByLabelText('Personal note')).toHaveDisplayValue('A = 7');
 });
 
-test('a note that cannot be stored stays in its field with the reason', async () => {
+describe('a note that cannot be stored', () => {
+  let services;
+  let waypointId;
+  let consoleError;
+
+  const setReadOnly = (isReadOnly) =>
+    services.context.runExclusive((driver) => driver.executeScript(`PRAGMA query_only = ${isReadOnly}`));
+
+  beforeEach(async () => {
+    ({ services, waypointId } = await openListing());
+    consoleError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+    await setReadOnly(true);
+    await press('Notes', 'radio');
+    await enterText('Personal note', 'A = 7');
+    await screen.findByText(/^Not saved\./);
+    await setReadOnly(false);
+  });
+
+  afterEach(() => {
+    consoleError.mockRestore();
+    return act(async () => useUnsavedTextStore.setState({}, true));
+  });
+
+  test('stays in its field', () => {
+    expect(screen.getByLabelText('Personal note')).toHaveDisplayValue('A = 7');
+  });
+
+  test('can be saved after the user left the screen and came back', async () => {
+    await press('Back');
+    await openScreen('WaypointDetail', { waypointId });
+    await press(/^Notes/, 'radio');
+
+    await press('Try again');
+
+    await waitFor(() => expect(screen.queryByText(/^Not saved\./)).toBeNull());
+    expect(await findWaypoint(services, 'GC1AAAA')).toMatchObject({ note: 'A = 7' });
+  });
+
+  test('is saved by Edit', async () => {
+    await press('Edit');
+
+    await press('Save');
+
+    await screen.findByText('Waypoint saved.');
+    expect(await findWaypoint(services, 'GC1AAAA')).toMatchObject({ note: 'A = 7' });
+  });
+});
+
+test('saving Edit keeps what an import changed while the form was open', async () => {
   const { services } = await openListing();
-  await services.context.runExclusive((driver) => driver.executeScript('PRAGMA query_only = ON'));
-  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
-  await press('Notes', 'radio');
+  await press('Edit');
+  await press('Red', 'radio');
+  const listing = {
+    code: 'GC1AAAA',
+    name: 'Mill Race',
+    lat: 52.37,
+    lon: 4.89,
+    corrected: { lat: 52.5, lon: 5 },
+  };
+  await act(() => importText(services, 'newer.gpx', formatGpx([formatCache(listing)])));
 
-  await enterText('Personal note', 'A = 7');
+  await press('Save');
 
-  expect(await screen.findByText(/^Not saved\./)).toBeOnTheScreen();
-  expect(screen.getByLabelText('Personal note')).toHaveDisplayValue('A = 7');
-  consoleError.mockRestore();
+  await screen.findByText('Waypoint saved.');
+  expect(await findWaypoint(services, 'GC1AAAA')).toMatchObject({
+    pin: 'red',
+    name: 'Mill Race',
+    customName: null,
+    correctedLat: 52.5,
+  });
+});
+
+test('the columns of a table are as wide as their words', async () => {
+  await openListing({ description: '<table> <tr> <td>N</td> <td>31.092</td> </tr> </table>' });
+
+  const [narrowWidth, wideWidth] = (await screen.findAllByTestId('td')).map(
+    (cell) => StyleSheet.flatten(cell.props.style).flexBasis,
+  );
+
+  expect(wideWidth).toBeGreaterThan(3 * narrowWidth);
+});
+
+test('Navigate hands the corrected coordinates to the navigation app', async () => {
+  const { services } = await openListing({ corrected: { lat: 52.5, lon: 5.25 } });
+
+  await press('Navigate externally');
+
+  expect(services.platform.externalApps.openedUrls).toEqual([expect.stringMatching(/52\.50*(,|%2C)5\.25/)]);
 });
 
 test('a description opens its web links and no others', async () => {

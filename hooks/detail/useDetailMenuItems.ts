@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { useShareWaypoint } from '../../hooks/detail/useShareWaypoint';
-import { useGpxExport } from '../../hooks/export/useGpxExport';
-import { useLiveImport } from '../../hooks/sources/useLiveImport';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useDeleteWaypoints } from '../../hooks/waypoints/useDeleteWaypoints';
+import { useShareWaypoint } from './useShareWaypoint';
+import { useGpxExport } from '../export/useGpxExport';
+import { useLiveImport } from '../sources/useLiveImport';
+import { useAppNavigation } from '../useAppNavigation';
+import { useDeleteWaypoints } from '../waypoints/useDeleteWaypoints';
 import type { WaypointDetail } from '../../services/detail/detailService';
-import type { MenuItems } from '../ui/MenuSheet';
+import type { MenuItems } from '../menuItems';
 
 /** The local menu of Waypoint detail, for the screen's header and the More action. */
 export function useDetailMenuItems(
