@@ -53,7 +53,9 @@ export function HtmlImage({ uri, alt }: HtmlImageProps): ReactElement {
           size.isError ? failure : isRemote ? t('detail.pictures.loadFrom', { host: getHost(uri) }) : null
         }
         accessory={
-          size.isFetching && <ActivityIndicator color={colours.primary} aria-label={t('common.loading')} />
+          size.isFetching && (
+            <ActivityIndicator color={colours.primary} accessible accessibilityLabel={t('common.loading')} />
+          )
         }
         trailing={
           size.isError &&
