@@ -19,7 +19,7 @@ import type { PlatformAdapters } from './platform/PlatformAdapters';
 import { Navigator } from './screens/Navigator';
 import type { Services } from './services/startServices';
 import { buildNavigationTheme, buildPaperTheme } from './style/libraryThemes';
-import { useTheme } from './style/theme';
+import { ThemeContext, useSystemTheme } from './style/theme';
 
 interface AppProps {
   platform: PlatformAdapters;
@@ -28,31 +28,33 @@ interface AppProps {
 }
 
 export function App({ platform, onReady }: AppProps): ReactElement {
-  const theme = useTheme();
+  const theme = useSystemTheme();
   const navigationTheme = useMemo(() => buildNavigationTheme(theme), [theme]);
   const paperTheme = useMemo(() => buildPaperTheme(theme), [theme]);
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colours.surface }}>
-      <SafeAreaProvider>
-        <I18nextProvider i18n={i18n}>
-          <StatusBar style="auto" />
-          <ServicesProvider platform={platform} onReady={onReady}>
-            <CrashBoundary>
-              <NavigationContainer ref={navigationRef} theme={navigationTheme}>
-                {/* Sheets and dialogs render in this provider's portal, so it is inside the contexts that they use. */}
-                <PaperProvider theme={paperTheme}>
-                  <Navigator />
-                  <GlobalMenu />
-                  <ProgressDialogHost />
-                  <DialogHost />
-                  <SnackbarHost />
-                  <IncomingFileHandler />
-                </PaperProvider>
-              </NavigationContainer>
-            </CrashBoundary>
-          </ServicesProvider>
-        </I18nextProvider>
-      </SafeAreaProvider>
+      <ThemeContext value={theme}>
+        <SafeAreaProvider>
+          <I18nextProvider i18n={i18n}>
+            <StatusBar style="auto" />
+            <ServicesProvider platform={platform} onReady={onReady}>
+              <CrashBoundary>
+                <NavigationContainer ref={navigationRef} theme={navigationTheme}>
+                  {/* Sheets and dialogs render in this provider's portal, so it is inside the contexts that they use. */}
+                  <PaperProvider theme={paperTheme}>
+                    <Navigator />
+                    <GlobalMenu />
+                    <ProgressDialogHost />
+                    <DialogHost />
+                    <SnackbarHost />
+                    <IncomingFileHandler />
+                  </PaperProvider>
+                </NavigationContainer>
+              </CrashBoundary>
+            </ServicesProvider>
+          </I18nextProvider>
+        </SafeAreaProvider>
+      </ThemeContext>
     </GestureHandlerRootView>
   );
 }

@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react';
 import { Platform, StyleSheet, useColorScheme } from 'react-native';
 
 import {
@@ -51,8 +52,15 @@ export interface Theme {
 export const LIGHT_THEME: Theme = { isDark: false, colours: LIGHT_COLOURS, tones: LIGHT_TONES };
 export const DARK_THEME: Theme = { isDark: true, colours: DARK_COLOURS, tones: DARK_TONES };
 
-export function useTheme(): Theme {
+export const ThemeContext = createContext(LIGHT_THEME);
+
+/** For the root alone, so that the app has one subscription to the system's appearance. */
+export function useSystemTheme(): Theme {
   return useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+}
+
+export function useTheme(): Theme {
+  return useContext(ThemeContext);
 }
 
 /** Builds a style sheet once for each theme, and returns the hook that selects between them. */

@@ -6,8 +6,6 @@ import { Icon } from './Icon';
 import { Row } from './Row';
 import { Sheet } from './Sheet';
 
-export type { MenuItems };
-
 interface MenuSheetProps {
   isOpen: boolean;
   onClose: () => void;
