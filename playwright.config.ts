@@ -30,7 +30,8 @@ export default defineConfig({
     },
   },
   projects: [
-    { name: 'e2e', testIgnore: 'screenshots/**' },
+    { name: 'e2e', testIgnore: ['screenshots/**', 'renders/**'] },
+    { name: 'renders', testMatch: 'renders/*.spec.ts' },
     { name: 'screenshots', testMatch: 'screenshots/*.spec.ts' },
   ],
   webServer: [
