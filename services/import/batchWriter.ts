@@ -10,7 +10,8 @@ import { mergeWaypoints } from './mergeWaypoints';
 
 /** A batch ends at BATCH_RECORD_COUNT or BATCH_BYTES. Screens' queries wait for its transaction, so it must stay short. */
 const BATCH_RECORD_COUNT = 250;
-const BATCH_BYTES = 2.5 * 1024 * 1024;
+/** Peak memory grows by about 20 times this size. */
+const BATCH_BYTES = 1.5 * 1024 * 1024;
 /** Children may exceed both limits by this factor: a child can hold the original position of the cache before it. */
 const CHILD_LIMIT_FACTOR = 1.5;
 const PROGRESS_INTERVAL_MS = 250;

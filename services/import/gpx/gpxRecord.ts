@@ -5,6 +5,7 @@ import {
   createCutPattern,
   type CutElement,
   cutElements,
+  findElements,
   getCutText,
 } from '../xml/cutElements';
 import { findChild, getChildText, parseElement, type XmlElement } from '../xml/parseElement';
@@ -35,6 +36,8 @@ const CUT_PATTERN = createCutPattern([
   ...UNUSED_NAMES,
   'wptExtension',
 ]);
+/** Pocket queries repeat one in every record, where it is a fifth of what fast-xml-parser would receive. */
+const NAMESPACE_DECLARATIONS = / xmlns:\w+="http[^"<>]*"/g;
 const GSAK_PATTERN = createCutPattern(GSAK_TEXT_NAMES);
 
 type TextName = (typeof TEXT_NAMES | typeof GSAK_TEXT_NAMES)[number];
@@ -69,7 +72,7 @@ function indexElements(
 ): Map<string, CutElement> {
   for (const element of elements) {
     if (element.localName === 'wptExtension')
-      indexElements(cutElements(element.content, GSAK_PATTERN).elements, index);
+      indexElements(findElements(element.content, GSAK_PATTERN), index);
     else if (!index.has(element.localName)) index.set(element.localName, element);
   }
   return index;
@@ -77,7 +80,7 @@ function indexElements(
 
 export function readRecord(xml: string): GpxRecord {
   const { elements, remainder } = cutElements(xml, CUT_PATTERN);
-  const wpt = parseElement(limitStructure(remainder));
+  const wpt = parseElement(limitStructure(remainder).replace(NAMESPACE_DECLARATIONS, ''));
   // Extensions are children of wpt in GPX 1.0, and of wpt/extensions in GPX 1.1.
   const extensions = wpt.children.concat(findChild(wpt, 'extensions')?.children ?? []);
   const caches = extensions.filter(({ name }) => CACHE_EXTENSION_NAMES.includes(name));

@@ -1,7 +1,7 @@
 import type { FormattedText, ImportedLog } from '../../../types/importedWaypoint';
 import type { CacheAttribute } from '../../../types/waypoint';
 import { getLogType } from '../rawTypes';
-import { createCutPattern, type CutElement, cutElements, getCutText } from '../xml/cutElements';
+import { createCutPattern, type CutElement, findElements, getCutText } from '../xml/cutElements';
 import { decodeText, findAttribute } from '../xml/markup';
 import { parseBoolean } from './values';
 
@@ -47,7 +47,7 @@ function readDescription(element: CutElement): FormattedText | null {
 }
 
 function readAttributes(xml: string, attributes: CacheAttribute[]): void {
-  for (const { attributeText, content } of cutElements(xml, ATTRIBUTE_PATTERN).elements) {
+  for (const { attributeText, content } of findElements(xml, ATTRIBUTE_PATTERN)) {
     const id = findAttribute(attributeText, 'id');
     const isOn = parseBoolean(findAttribute(attributeText, 'inc') || null) ?? true;
     if (id) attributes.push({ id, name: decodeText(content), isOn });
@@ -55,9 +55,9 @@ function readAttributes(xml: string, attributes: CacheAttribute[]): void {
 }
 
 function readLogs(xml: string, parseLogDay: DayParser, logs: ImportedLog[]): void {
-  for (const { attributeText, content } of cutElements(xml, LOG_PATTERN).elements) {
+  for (const { attributeText, content } of findElements(xml, LOG_PATTERN)) {
     const fields = { date: '', type: '', author: '', text: '' };
-    const { elements } = cutElements(content, LOG_FIELD_PATTERN);
+    const elements = findElements(content, LOG_FIELD_PATTERN);
     // Opencaching's extension repeats the logs' ids, with none of these fields.
     if (elements.length === 0) continue;
     for (const element of elements) fields[LOG_FIELDS[element.localName] ?? 'text'] = getCutText(element);

@@ -13,33 +13,45 @@ export interface CutElement {
   attributeText: string;
   /** Still escaped. */
   content: string;
+  /** The element's range in the searched text. */
+  start: number;
+  end: number;
 }
 
 export function createCutPattern(localNames: readonly string[]): RegExp {
   return new RegExp(`<((?:[\\w.-]+:)?(${localNames.join('|')}))(?=[\\s/>])(${TAG_REST_PATTERN})`, 'g');
 }
 
-/**
- * Separates the outermost elements that pattern names from the rest of xml, which has no CDATA or comments.
- * fast-xml-parser copies text one character at a time, so long text and long lists bypass it this way.
- */
-export function cutElements(xml: string, pattern: RegExp): { elements: CutElement[]; remainder: string } {
+/** Returns the outermost elements that pattern names in xml, which has no CDATA or comments. */
+export function findElements(xml: string, pattern: RegExp): CutElement[] {
   const elements: CutElement[] = [];
-  let remainder = '';
-  let position = 0;
   pattern.lastIndex = 0;
   for (let match; (match = pattern.exec(xml));) {
     const attributeText = match[3] ?? '';
     let content = '';
-    remainder += xml.slice(position, match.index).trimEnd();
-    position = pattern.lastIndex;
+    let end = pattern.lastIndex;
     if (!attributeText.endsWith('/>')) {
-      const contentEnd = findTag(xml, `</${match[1]}`, position);
+      const contentEnd = findTag(xml, `</${match[1]}`, end);
       if (contentEnd === -1) throw new BrokenXmlError(`element ${match[1]} has no end tag`);
-      content = xml.slice(position, contentEnd);
-      position = pattern.lastIndex = xml.indexOf('>', contentEnd) + 1 || xml.length;
+      content = xml.slice(end, contentEnd);
+      end = pattern.lastIndex = xml.indexOf('>', contentEnd) + 1 || xml.length;
     }
-    elements.push({ localName: match[2] ?? '', attributeText, content });
+    elements.push({ localName: match[2] ?? '', attributeText, content, start: match.index, end });
+  }
+  return elements;
+}
+
+/**
+ * Separates the result of findElements from the rest of xml. fast-xml-parser copies text one character at a
+ * time, so long text and long lists bypass it this way.
+ */
+export function cutElements(xml: string, pattern: RegExp): { elements: CutElement[]; remainder: string } {
+  const elements = findElements(xml, pattern);
+  let remainder = '';
+  let position = 0;
+  for (const { start, end } of elements) {
+    remainder += xml.slice(position, start).trimEnd();
+    position = end;
   }
   return { elements, remainder: remainder + xml.slice(position) };
 }
