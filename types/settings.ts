@@ -4,7 +4,6 @@ export const DISTANCE_UNITS = ['metric', 'imperial'] as const;
 export type DistanceUnits = (typeof DISTANCE_UNITS)[number];
 
 export const CIRCLE_MODES = ['all', 'physical', 'off'] as const;
-export type CircleMode = (typeof CIRCLE_MODES)[number];
 
 export const NAVIGATION_APPS = [
   'system',
