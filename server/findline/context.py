@@ -1,4 +1,6 @@
+import asyncio
 from dataclasses import dataclass
+from functools import cached_property
 from typing import Annotated
 
 from fastapi import Depends, Request
@@ -18,6 +20,11 @@ class AppContext:
     keyring: Keyring
     providers: dict[str, Provider]
     """By source id; a service without keys is absent."""
+
+    @cached_property
+    def refresh_semaphore(self) -> asyncio.Semaphore:
+        """A token refresh holds a database connection, so a slow service must not get them all."""
+        return asyncio.Semaphore(max(1, self.settings.database_pool_size // 2))
 
 
 async def get_context(request: Request) -> AppContext:

@@ -1,8 +1,11 @@
 import asyncio
+import select
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
-from sqlalchemy import URL, make_url
+from sqlalchemy import URL, event, make_url
+from sqlalchemy.engine import AdaptedConnection
+from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.ext.asyncio import AsyncConnection, create_async_engine
 
 from findline.errors import ApiError, ErrorCode
@@ -14,6 +17,17 @@ TIMEOUT_SECONDS = 10
 def build_driver_url(database_url: str) -> URL:
     """Selects psycopg 3 for a plain postgresql:// or postgres:// address."""
     return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def reject_closed_connection(connection: AdaptedConnection, *_: object) -> None:
+    """Makes the pool reconnect after a restart, without the round trip of pool_pre_ping.
+
+    The socket of an idle connection is readable only when PostgreSQL has closed it.
+    """
+    poller = select.poll()
+    poller.register(connection.driver_connection.fileno(), select.POLLIN)
+    if poller.poll(0):
+        raise DisconnectionError
 
 
 class DatabasePool:
@@ -28,10 +42,17 @@ class DatabasePool:
             build_driver_url(settings.database_url.get_secret_value()),
             pool_size=settings.database_pool_size,
             max_overflow=0,
-            connect_args={"connect_timeout": TIMEOUT_SECONDS},
+            connect_args={
+                "connect_timeout": TIMEOUT_SECONDS,
+                # Without these, a query to a host that has vanished waits for many minutes.
+                "tcp_user_timeout": TIMEOUT_SECONDS * 1000,
+                "keepalives_idle": TIMEOUT_SECONDS,
+                "keepalives_interval": 1,
+            },
             isolation_level="AUTOCOMMIT",
             hide_parameters=True,
         )
+        event.listen(self.engine.sync_engine, "checkout", reject_closed_connection)
         self._semaphore = asyncio.Semaphore(settings.database_pool_size)
 
     @asynccontextmanager

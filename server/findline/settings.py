@@ -2,11 +2,11 @@
 
 import base64
 from ipaddress import ip_address
-from typing import Annotated, Literal
+from typing import Annotated, Literal, Self
 from urllib.parse import urlsplit
 
 from cryptography.fernet import Fernet
-from pydantic import AfterValidator, BaseModel, BeforeValidator, Field, SecretStr
+from pydantic import AfterValidator, BaseModel, BeforeValidator, Field, SecretStr, model_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 from findline.sources.schemas import OpenCachingSite
@@ -65,6 +65,14 @@ class SmtpSettings(BaseModel):
     username: str | None = None
     password: SecretStr = SecretStr("")
     sender: str
+
+    @model_validator(mode="after")
+    def validate_login(self) -> Self:
+        if not f"{self.username}{self.password.get_secret_value()}".isascii():
+            raise ValueError("username and password must be ASCII, which smtplib requires")
+        if self.username and self.security == "none" and not is_private_host(self.host):
+            raise ValueError(f"security must be starttls or tls to log in to {self.host}")
+        return self
 
 
 class GcLiveSettings(BaseModel):

@@ -1,4 +1,3 @@
-import threading
 from contextlib import AsyncExitStack, asynccontextmanager
 
 import httpx2
@@ -13,8 +12,8 @@ from dev.servers import get_listener_url, open_listener, serve_in_thread
 from findline.main import create_app
 from findline.settings import DatabaseSettings, Settings
 from tests.support.database import Database
-from tests.support.smtp import SmtpServer
-from tests.support.user import sign_in
+from tests.support.smtp import serve_smtp
+from tests.support.user import EACH_KIND, sign_in
 
 PUBLIC_URL = "https://api.findline.example"
 
@@ -33,10 +32,8 @@ def database_url(postgresql_url):
 
 @pytest.fixture(scope="session")
 def smtp():
-    with SmtpServer() as server:
-        threading.Thread(target=server.serve_forever, daemon=True).start()
+    with serve_smtp() as server:
         yield server
-        server.shutdown()
 
 
 @pytest.fixture(scope="session")
@@ -91,7 +88,7 @@ def client(shared_client, database, fakes, smtp):
     database.delete_all_rows()
     fakes.reset_all()
     smtp.messages.clear()
-    smtp.is_refusing = False
+    smtp.failing_step = None
     return shared_client
 
 
@@ -110,3 +107,10 @@ async def user(client, browser, smtp):
 @pytest.fixture
 async def other_user(client, browser, smtp):
     return await sign_in(client, browser, smtp, "second@example.com")
+
+
+@pytest.fixture(params=EACH_KIND)
+async def source_id(request, user):
+    """The id of each kind of source in turn, which user has connected."""
+    await user.connect_source(request.param)
+    return request.param

@@ -3,7 +3,7 @@ import json
 
 import pytest
 
-from tests.support.user import GC_AUSTRALIA, GC_LIVE, RETURN_URL, get_error
+from tests.support.user import EACH_KIND, GC_AUSTRALIA, GC_LIVE, RETURN_URL, get_error
 
 INVALID = (422, "invalidRequest")
 JSON_HEADERS = {"Content-Type": "application/json"}
@@ -13,6 +13,12 @@ JSON_HEADERS = {"Content-Type": "application/json"}
 async def connected_user(user):
     await user.connect_source(GC_AUSTRALIA)
     return user
+
+
+async def post_escaped_json(user, path, body):
+    """The client's own encoder refuses lone surrogates and NaN."""
+    headers = JSON_HEADERS | {"Authorization": f"Bearer {user.session['sessionToken']}"}
+    return await user.client.post(path, content=json.dumps(body), headers=headers)
 
 
 def encode_cursor(values):
@@ -28,6 +34,7 @@ def encode_cursor(values):
         b"\xff\xfe\xfa",
         b"[" * 50_000,
         b'{"email": 1}',
+        b'{"email": ' + b"9" * 5000 + b"}",
         b'{"email": "no-at-sign"}',
         b'{"email": "a@example.com\\r\\nBcc: b@example.com"}',
         b'{"email": "a\\u0000@example.com"}',
@@ -59,7 +66,15 @@ async def test_malformed_bbox_is_refused(connected_user, bbox):
 
 @pytest.mark.parametrize(
     "cursor",
-    ["é", "abc", encode_cursor({"tile_index": 9}), encode_cursor({"quadrants": [4]})],
+    [
+        "é",
+        "abc",
+        encode_cursor({"tile_index": 9}),
+        encode_cursor({"quadrants": [4]}),
+        encode_cursor({"offset": 10**30}),
+        encode_cursor({"offset": float("nan")}),
+        "\x00",
+    ],
 )
 async def test_malformed_cursor_is_refused(connected_user, cursor):
     assert get_error(await connected_user.search_caches(GC_AUSTRALIA, cursor=cursor)) == INVALID
@@ -80,6 +95,13 @@ async def test_malformed_codes_are_refused(connected_user, codes):
         {"cacheCode": "GA1&x=1"},
         {"loggedAt": "2025-05-02T14:30:00"},
         {"loggedAt": "0001-01-01T00:00:00+14:00"},
+        {"loggedAt": 1746189000},
+        {"loggedAt": "1746189000"},
+        {"loggedAt": float("nan")},
+        {"loggedAt": "2025-05-02T14:30:00+99:00"},
+        {"loggedAt": "9999-12-31T23:59:59-14:00"},
+        {"accountId": "\ud800"},
+        {"favourite": 10**400},
         {"text": "x" * 20_001},
         {"text": "\ud800"},
         {"password": "\ud800"},
@@ -89,12 +111,7 @@ async def test_malformed_codes_are_refused(connected_user, codes):
 async def test_malformed_log_is_refused(connected_user, changes):
     log = connected_user.build_log(GC_AUSTRALIA, **changes)
 
-    response = await connected_user.client.post(
-        "/sources/gcAustralia/logs",
-        content=json.dumps(log),
-        headers=JSON_HEADERS
-        | {"Authorization": f"Bearer {connected_user.session['sessionToken']}"},
-    )
+    response = await post_escaped_json(connected_user, "/sources/gcAustralia/logs", log)
 
     assert get_error(response) == INVALID
 
@@ -121,6 +138,39 @@ async def test_unknown_source_is_refused(user, source_id):
 )
 async def test_wrong_connect_method_is_refused(user, source_id, body):
     assert get_error(await user.call_source("POST", source_id, "/connect", body)) == INVALID
+
+
+@pytest.mark.parametrize("text", ["a\x00", "\ud800"], ids=ascii)
+@pytest.mark.parametrize(
+    ("path", "body", "field"),
+    [
+        ("/sources/gcLive/connect", {}, "method"),
+        ("/sources/gcLive/connect", {"method": "oauth"}, "returnUrl"),
+        ("/sources/gcLive/connect/complete", {}, "code"),
+        ("/sources/gcAustralia/connect", {"method": "password", "password": "a"}, "username"),
+        ("/sources/gcAustralia/connect", {"method": "password", "username": "a"}, "password"),
+        ("/auth/verify", {"email": "a@example.com"}, "code"),
+    ],
+)
+async def test_unstorable_character_is_a_client_error(user, path, body, field, text):
+    status, _ = get_error(await post_escaped_json(user, path, body | {field: text}))
+
+    assert 400 <= status < 500
+
+
+async def test_unstorable_characters_in_a_callback_are_refused(client):
+    response = await client.get("/sources/gcLive/callback?state=%00%ED%A0%80&code=%00")
+
+    assert get_error(response) == (400, "authorizationExpired")
+
+
+@pytest.mark.parametrize("source_id", EACH_KIND)
+async def test_forged_offset_beyond_the_results_ends_the_search(user, source_id):
+    await user.connect_source(source_id)
+
+    page = (await user.search_caches(source_id, cursor=encode_cursor({"offset": 10**6}))).json()
+
+    assert (page["caches"], page["nextCursor"]) == ([], None)
 
 
 async def test_malformed_bearer_token_is_refused(client):

@@ -4,7 +4,6 @@ from dev.fakes import gc_live
 from dev.fakes.state import Behaviour
 from dev.logins import LOGINS
 from tests.support.user import (
-    EACH_KIND,
     GC_AUSTRALIA,
     GC_LIVE,
     OPENCACHING,
@@ -13,12 +12,6 @@ from tests.support.user import (
     get_error,
     list_invented_codes,
 )
-
-
-@pytest.fixture(params=EACH_KIND)
-async def source_id(request, user):
-    await user.connect_source(request.param)
-    return request.param
 
 
 def collect_codes(pages):

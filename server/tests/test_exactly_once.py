@@ -1,13 +1,7 @@
 import pytest
 
 from dev.fakes.state import Behaviour
-from tests.support.user import EACH_KIND, GC_AUSTRALIA, GC_LIVE, get_error
-
-
-@pytest.fixture(params=EACH_KIND)
-async def source_id(request, user):
-    await user.connect_source(request.param)
-    return request.param
+from tests.support.user import GC_AUSTRALIA, GC_LIVE, get_error
 
 
 async def submit_with_failure(user, fakes, source_id, log, failure):

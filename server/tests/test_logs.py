@@ -2,13 +2,7 @@ import pytest
 
 from dev.fakes.state import Behaviour
 from dev.logins import LOG_PASSWORD
-from tests.support.user import EACH_KIND, GC_AUSTRALIA, GC_LIVE, OPENCACHING, get_error
-
-
-@pytest.fixture(params=EACH_KIND)
-async def source_id(request, user):
-    await user.connect_source(request.param)
-    return request.param
+from tests.support.user import GC_AUSTRALIA, GC_LIVE, OPENCACHING, get_error
 
 
 async def test_receipt_names_the_upstream_log(user, fakes, source_id):
@@ -61,10 +55,12 @@ async def test_log_type_suits_the_cache(
 
 
 @pytest.mark.parametrize("logged_at", ["2025-05-02T00:10:00+13:00", "2025-05-02T23:50:00-08:00"])
-async def test_day_is_the_one_that_the_user_chose(user, fakes, source_id, logged_at):
+async def test_service_shows_the_day_that_the_user_chose(user, fakes, source_id, logged_at):
     await user.submit_log(source_id, user.build_log(source_id, loggedAt=logged_at))
 
-    assert fakes.logs[0].date[:10] == "2025-05-02"
+    cache = await user.load_cache(source_id)
+    [own_log] = [log for log in cache["logs"] if log["id"] == fakes.logs[0].id]
+    assert own_log["date"] == "2025-05-02"
 
 
 @pytest.mark.parametrize(("log_type", "expected"), [("found", True), ("note", False)])

@@ -2,15 +2,18 @@
 
 import json
 from datetime import date, datetime
+from zoneinfo import ZoneInfo
 
+import httpx2
+import msgspec
 import pytest
-from pydantic import TypeAdapter
 
 from findline.providers.gc_live import mapping as gc_live
-from findline.providers.gc_live.responses import CACHE_LIST
+from findline.providers.gc_live.responses import decode_cache_list
 from findline.providers.okapi import mapping as okapi
 from findline.providers.okapi.responses import CACHES_BY_CODE
-from findline.sources.cache_schemas import Cache
+from findline.providers.opencaching import format_log_time
+from findline.providers.transport import parse_body
 
 GC_LIVE_CACHE = {
     "referenceCode": "GC3A5N1",
@@ -38,15 +41,20 @@ GC_LIVE_CACHE = {
         }
     ],
 }
+WARSAW = ZoneInfo("Europe/Warsaw")
 OKAPI_CACHE = {"code": "OP1", "name": "Old Mill", "location": "52.23|21.01", "type": "Quiz"}
 
 
+def build_response(body):
+    return httpx2.Response(200, content=json.dumps(body))
+
+
 def map_gc_live(*items):
-    return gc_live.map_caches(CACHE_LIST.validate_json(json.dumps(items)))
+    return gc_live.map_caches(parse_body(build_response(items), decode_cache_list))
 
 
 def map_okapi(**items):
-    parsed = CACHES_BY_CODE.validate_json(json.dumps(items))
+    parsed = parse_body(build_response(items), CACHES_BY_CODE.validate_json)
     return okapi.map_caches(parsed, short_description_is_html=False)
 
 
@@ -54,10 +62,14 @@ def map_okapi_cache(**changes):
     return map_okapi(OP1=OKAPI_CACHE | changes).caches[0]
 
 
+def omit_nulls(values):
+    return {key: value for key, value in values.items() if value is not None}
+
+
 def test_full_gc_live_cache_is_mapped():
     [cache] = map_gc_live(GC_LIVE_CACHE).caches
 
-    assert TypeAdapter(Cache).dump_python(cache, mode="json", by_alias=True, exclude_none=True) == {
+    assert json.loads(msgspec.json.encode(cache), object_hook=omit_nulls) == {
         "code": "GC3A5N1",
         "name": "Canal Lock",
         "lat": 52.37,
@@ -96,7 +108,7 @@ def test_full_gc_live_cache_is_mapped():
 def test_unknown_gc_live_type_keeps_its_name():
     [cache] = map_gc_live(GC_LIVE_CACHE | {"geocacheType": {"id": 9, "name": "Project APE"}}).caches
 
-    assert (cache.type, cache.raw_type) == ("other", "Project APE")
+    assert (cache["type"], cache["rawType"]) == ("other", "Project APE")
 
 
 def test_unreadable_gc_live_cache_does_not_fail_the_others():
@@ -110,6 +122,7 @@ def test_unreadable_gc_live_cache_does_not_fail_the_others():
     [
         ("2026-05-02T10:00:00+00:00", "Europe/Amsterdam", "2026-05-02T12:00:00"),
         ("2026-05-02T23:30:00+00:00", "Europe/Amsterdam", "2026-05-02T23:30:00"),
+        ("2026-05-02T10:00:00+10:00", "Europe", "2026-05-02T10:00:00"),
         ("2026-05-02T10:00:00+10:00", None, "2026-05-02T10:00:00"),
         ("2026-05-02T10:00:00+10:00", "Nowhere/Unknown", "2026-05-02T10:00:00"),
     ],
@@ -118,12 +131,40 @@ def test_logged_date_is_cache_time_on_the_chosen_day(logged_at, time_zone, expec
     assert gc_live.format_logged_date(datetime.fromisoformat(logged_at), time_zone) == expected
 
 
+@pytest.mark.parametrize(
+    ("logged_at", "expected"),
+    [
+        ("2026-05-02T14:30:00+01:00", "2026-05-02T14:30:00+01:00"),
+        ("2026-05-02T23:30:00+01:00", "2026-05-02T23:59:59+02:00"),
+        ("2026-05-02T07:00:00+10:00", "2026-05-02T00:00:00+02:00"),
+    ],
+)
+def test_opencaching_time_is_on_the_chosen_day_at_the_site(logged_at, expected):
+    now = datetime.fromisoformat("2026-06-01T00:00:00Z")
+
+    assert format_log_time(datetime.fromisoformat(logged_at), WARSAW, now) == expected
+
+
+def test_opencaching_time_is_not_moved_into_the_future():
+    logged_at = datetime.fromisoformat("2026-05-02T07:00:00+10:00")
+
+    assert format_log_time(logged_at, WARSAW, now=logged_at) == "2026-05-02T07:00:00+10:00"
+
+
+def test_lone_surrogate_does_not_fail_a_gc_live_page():
+    assert map_gc_live(GC_LIVE_CACHE | {"name": "Oak \ud83c"}).caches[0]["name"] == "Oak ?"
+
+
+def test_lone_surrogate_does_not_fail_an_okapi_page():
+    assert map_okapi_cache(name="Oak \ud83c")["name"] == "Oak ?"
+
+
 def test_user_coordinates_are_a_correction_and_not_a_child():
     waypoint = {"name": "OP1-USER-COORDS", "location": "52.231|21.012", "type": "user-coords"}
 
     cache = map_okapi_cache(alt_wpts=[waypoint])
 
-    assert (cache.corrected_lat, cache.corrected_lon, cache.children) == (52.231, 21.012, [])
+    assert (cache["correctedLat"], cache["correctedLon"], cache["children"]) == (52.231, 21.012, [])
 
 
 def test_loosely_typed_australian_values_are_read():
@@ -131,8 +172,8 @@ def test_loosely_typed_australian_values_are_read():
 
     cache = map_okapi_cache(difficulty="1.5", is_found=1, size2="Micro", latest_logs=[log])
 
-    assert (cache.difficulty, cache.found, cache.size) == (1.5, True, "micro")
-    assert [(log.id, log.date, log.type) for log in cache.logs] == [
+    assert (cache["difficulty"], cache["found"], cache["size"]) == (1.5, True, "micro")
+    assert [(log["id"], log["date"], log["type"]) for log in cache["logs"]] == [
         ("9900001", date(2026, 5, 2), "found")
     ]
 
@@ -141,17 +182,17 @@ def test_loosely_typed_australian_values_are_read():
     ("size2", "expected"), [("xlarge", "large"), ("none", "virtual"), ("Huge", "unknown")]
 )
 def test_okapi_size_is_mapped(size2, expected):
-    assert map_okapi_cache(size2=size2).size == expected
+    assert map_okapi_cache(size2=size2)["size"] == expected
 
 
 def test_attribution_becomes_plain_text():
     cache = map_okapi_cache(attribution_note="&copy; <a href='https://a.example'>Owner</a>")
 
-    assert cache.attribution == "© Owner"
+    assert cache["attribution"] == "© Owner"
 
 
 def test_unconfirmed_field_of_another_shape_is_dropped():
-    assert map_okapi_cache(alt_wpts=["52.2|21.0"]).children is None
+    assert map_okapi_cache(alt_wpts=["52.2|21.0"])["children"] is None
 
 
 def test_unreadable_okapi_cache_does_not_fail_the_others():

@@ -4,14 +4,8 @@ import pytest
 
 from dev.fakes.state import Behaviour
 from dev.servers import get_listener_url, open_listener
-from tests.support.user import EACH_KIND, GC_AUSTRALIA, GC_LIVE, OPENCACHING, get_error
+from tests.support.user import GC_AUSTRALIA, GC_LIVE, OPENCACHING, get_error
 from tests.support.waiting import wait_until
-
-
-@pytest.fixture(params=EACH_KIND)
-async def source_id(request, user):
-    await user.connect_source(request.param)
-    return request.param
 
 
 async def test_refusal_carries_the_services_message(user, fakes, source_id):
@@ -121,17 +115,38 @@ async def test_refresh_that_outlasts_the_request_is_still_stored(user, fakes, st
     assert (timed_out.status_code, response.status_code) == (504, 200)
 
 
-@pytest.mark.parametrize("operation", ["search", "log"])
-async def test_no_database_connection_is_held_while_waiting_upstream(user, fakes, operation):
+async def test_slow_refreshes_leave_database_connections_for_other_requests(
+    user, fakes, start_server
+):
+    fakes.behaviour = Behaviour(access_token_lifetime_seconds=30)
     await user.connect_source(GC_LIVE)
-    fakes.behaviour = Behaviour(delay_seconds=1)
-    fakes.call_times.clear()
+    user.client = await start_server(database_pool_size=4)
+    fakes.behaviour = Behaviour(delay_seconds=1.5)
+    fakes.call_counts.clear()
+    searches = asyncio.gather(*(user.search_caches(GC_LIVE) for _ in range(8)))
+    await wait_until(lambda: fakes.call_counts["refresh_token"])
+    grants_during_refresh = set(fakes.grants)
+
+    health = await user.client.get("/health")
+
+    is_still_refreshing = set(fakes.grants) == grants_during_refresh
+    fakes.behaviour = Behaviour()
+    await searches
+    assert (health.status_code, is_still_refreshing) == (200, True)
+
+
+@pytest.mark.parametrize("operation", ["search", "log"])
+async def test_no_database_connection_is_held_while_waiting_upstream(
+    user, fakes, source_id, operation
+):
+    fakes.behaviour = Behaviour(delay_seconds=0.5)
+    fakes.call_counts.clear()
     task = asyncio.create_task(
-        user.search_caches(GC_LIVE)
+        user.search_caches(source_id)
         if operation == "search"
-        else user.submit_log(GC_LIVE, user.build_log(GC_LIVE))
+        else user.submit_log(source_id, user.build_log(source_id))
     )
-    await wait_until(lambda: fakes.call_times)
+    await wait_until(lambda: fakes.call_counts["api"])
 
     checked_out_count = user.client.app.state.context.pool.engine.pool.checkedout()
 

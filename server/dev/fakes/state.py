@@ -97,6 +97,7 @@ class FakeState:
 
     async def apply_behaviour(self, source_id: str, refusal: EarlyResponse) -> None:
         behaviour = self.get_behaviour(source_id)
+        self.call_counts["api"] += 1
         await asyncio.sleep(behaviour.delay_seconds)
         if behaviour.failure == "refuse":
             raise refusal

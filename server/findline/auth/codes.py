@@ -8,6 +8,8 @@ from sqlalchemy import delete, func, update
 from sqlalchemy.dialects.postgresql import insert
 
 from findline.auth.mail import send_code_email
+from findline.auth.schemas import Session
+from findline.auth.sessions import create_session
 from findline.context import AppContext
 from findline.errors import ApiError, ErrorCode
 from findline.rate_limits import RateLimit, consume_rate_limits, refund_rate_limits
@@ -54,8 +56,8 @@ async def issue_code(context: AppContext, email: str, client_key: str) -> None:
         )
 
 
-async def redeem_code(context: AppContext, email: str, code: str, client_key: str) -> None:
-    """Deletes the stored code when it matches, and raises ApiError otherwise."""
+async def redeem_code(context: AppContext, email: str, code: str, client_key: str) -> Session:
+    """Exchanges the code for a session in one transaction, so that a failure uses up no code."""
     await consume_rate_limits(
         context,
         RateLimit("client-guess", client_key, context.settings.client_guesses_per_hour, HOUR),
@@ -75,7 +77,7 @@ async def redeem_code(context: AppContext, email: str, code: str, client_key: st
         is_usable = row is not None and row.attempt_count <= MAX_ATTEMPT_COUNT
         if row is not None and is_usable and hmac.compare_digest(row.code_hash, code_hash):
             await database.execute(delete(SignInCodeRow).where(is_this_row))
-            return
+            return await create_session(context, database, email)
 
     # Raised after the commit, which keeps the incremented attempt_count.
     raise ApiError(ErrorCode.CODE_INVALID if is_usable else ErrorCode.CODE_EXPIRED)

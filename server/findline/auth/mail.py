@@ -1,6 +1,7 @@
 import asyncio
 import smtplib
 import ssl
+from contextlib import closing, suppress
 from datetime import timedelta
 from email.message import EmailMessage
 from email.utils import formatdate, make_msgid, parseaddr
@@ -42,12 +43,14 @@ def open_smtp_connection(settings: SmtpSettings) -> smtplib.SMTP:
 
 
 def deliver_message(settings: SmtpSettings, message: EmailMessage, recipient: str) -> None:
-    with open_smtp_connection(settings) as smtp:
+    with closing(open_smtp_connection(settings)) as smtp:
         if settings.security == "starttls":
             smtp.starttls(context=ssl.create_default_context())
         if settings.username:
             smtp.login(settings.username, settings.password.get_secret_value())
         smtp.send_message(message, to_addrs=[recipient])
+        with suppress(OSError):  # The message is already accepted, so its code must be stored.
+            smtp.quit()
 
 
 async def send_code_email(

@@ -40,8 +40,7 @@ async def verify_code(context: Context, client_key: ClientKey, body: VerifyReque
 
     Errors: codeInvalid, codeExpired (also when used, or after five wrong tries), rateLimited.
     """
-    await codes.redeem_code(context, body.email, body.code, client_key)
-    return await sessions.create_session(context, body.email)
+    return await codes.redeem_code(context, body.email, body.code, client_key)
 
 
 @router.delete("/session", status_code=204)

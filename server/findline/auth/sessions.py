@@ -9,6 +9,7 @@ from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlalchemy import delete, func, select
 from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncConnection
 
 from findline.auth.schemas import Session
 from findline.context import AppContext, Context
@@ -20,24 +21,23 @@ ALGORITHM = "HS256"
 bearer_scheme = HTTPBearer(scheme_name="sessionToken", auto_error=False)
 
 
-async def create_session(context: AppContext, email: str) -> Session:
+async def create_session(context: AppContext, database: AsyncConnection, email: str) -> Session:
     """Also creates the account on the address's first sign-in."""
     session_id = uuid4()
     lifetime = timedelta(days=context.settings.session_lifetime_days)
-    async with context.pool.begin() as database:
-        users = await database.execute(
-            insert(UserRow)
-            .values(id=uuid4(), email=email)
-            .on_conflict_do_update(index_elements=[UserRow.email], set_={"email": email})
-            .returning(UserRow.id)
-        )
-        user_id = users.scalar_one()
-        result = await database.execute(
-            insert(SessionRow)
-            .values(id=session_id, user_id=user_id, expires_at=func.now() + lifetime)
-            .returning(SessionRow.expires_at)
-        )
-        expires_at = result.scalar_one()
+    users = await database.execute(
+        insert(UserRow)
+        .values(id=uuid4(), email=email)
+        .on_conflict_do_update(index_elements=[UserRow.email], set_={"email": email})
+        .returning(UserRow.id)
+    )
+    user_id = users.scalar_one()
+    result = await database.execute(
+        insert(SessionRow)
+        .values(id=session_id, user_id=user_id, expires_at=func.now() + lifetime)
+        .returning(SessionRow.expires_at)
+    )
+    expires_at = result.scalar_one()
     claims = {"jti": str(session_id), "exp": expires_at}
     token = jwt.encode(claims, context.keyring.session_signing_key, ALGORITHM)
     return Session(session_token=token, expires_at=expires_at, user_id=user_id, email=email)

@@ -1,11 +1,5 @@
-"""Field types and conversions that all the providers' response models share."""
+"""Conversions that all the providers' mappings share."""
 
-from typing import Annotated
-
-from pydantic import Field
-
-Latitude = Annotated[float, Field(ge=-90, le=90)]
-Longitude = Annotated[float, Field(ge=-180, le=180)]
 Position = tuple[float, float] | tuple[None, None]
 
 UNKNOWN_POSITION = (None, None)

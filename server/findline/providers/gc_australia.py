@@ -1,7 +1,6 @@
 """Geocaching Australia. A password is exchanged for cookies, and only the cookies are kept."""
 
 import re
-from dataclasses import replace
 
 import httpx2
 from pydantic import TypeAdapter
@@ -54,7 +53,7 @@ ENVELOPE = TypeAdapter(GcaEnvelope)
 
 def get_refusal_message(response: httpx2.Response) -> str | None:
     """Returns None for a success. A refusal can arrive with HTTP 200."""
-    envelope = parse_optional_body(response, ENVELOPE) or GcaEnvelope()
+    envelope = parse_optional_body(response, ENVELOPE.validate_json) or GcaEnvelope()
     if envelope.error is not None:
         return envelope.error.developer_message or ""
     if envelope.data.success is False:
@@ -88,7 +87,7 @@ class GcAustraliaProvider:
         )
         if get_refusal_message(response) is not None:
             raise ApiError(ErrorCode.CREDENTIALS_REFUSED)
-        cacher_name = parse_body(response, ENVELOPE).data.cachername
+        cacher_name = parse_body(response, ENVELOPE.validate_json).data.cachername
         cookie = build_cookie_header(response)
         if not cacher_name or not cookie:
             raise report_upstream_fault(response, "cachername or the cookie is missing")
@@ -101,7 +100,7 @@ class GcAustraliaProvider:
     ) -> SearchResults:
         parameters = build_search_parameters(box)
         response = await self._call_api(connection, "GET", "/search/bbox/", parameters)
-        search = parse_body(response, responses.SEARCH)
+        search = parse_body(response, responses.SEARCH.validate_json)
         return await fetch_search_page(
             self, connection, search, offset, accept_capped=accept_capped
         )
@@ -109,7 +108,7 @@ class GcAustraliaProvider:
     async def fetch_caches(self, connection: Connection, codes: list[str]) -> CacheResults:
         parameters = {"cache_codes": "|".join(codes), "lpc": "10"}
         response = await self._call_api(connection, "GET", CACHES_PATH, parameters)
-        items = parse_body(response, responses.CACHES_BY_CODE)
+        items = parse_body(response, responses.CACHES_BY_CODE.validate_json)
         return mapping.map_caches(items, short_description_is_html=True)
 
     async def submit_log(self, connection: Connection, log: LogRequest) -> str:
@@ -127,7 +126,7 @@ class GcAustraliaProvider:
         response = await self._call_api(
             connection, "POST", "/logs/submit/", form, ErrorCode.LOG_REFUSED
         )
-        remote_id = parse_body(response, ENVELOPE).data.log_uuid
+        remote_id = parse_body(response, ENVELOPE.validate_json).data.log_uuid
         if not remote_id:
             raise report_upstream_fault(response, "log_uuid is missing")
         return remote_id
@@ -135,12 +134,11 @@ class GcAustraliaProvider:
     async def find_log_ids(self, connection: Connection, log: LogContent) -> list[str]:
         parameters = {"cache_codes": log.cache_code, "lpc": "all"}
         response = await self._call_api(connection, "GET", CACHES_PATH, parameters)
-        cache = parse_body(response, responses.LOGS_BY_CODE).get(log.cache_code)
+        cache = parse_body(response, responses.LOGS_BY_CODE.validate_json).get(log.cache_code)
+        own_logs = mapping.map_own_logs(cache, connection.account_id)
         # The service may remove the tokens from a comment, so they are not compared.
-        own_logs = [
-            replace(own_log, text=COMMENT_TOKENS.sub("", own_log.text))
-            for own_log in mapping.map_own_logs(cache, connection.account_id)
-        ]
+        for own_log in own_logs:
+            own_log["text"] = COMMENT_TOKENS.sub("", own_log["text"])
         submitted = log.model_copy(update={"text": COMMENT_TOKENS.sub("", log.text)})
         return select_matching_ids(own_logs, submitted, tolerance_days=1)
 
@@ -151,7 +149,7 @@ class GcAustraliaProvider:
             return "Didn't find it"
         parameters = {"cache_codes": log.cache_code, "lpc": "1"}
         response = await self._call_api(connection, "GET", CACHES_PATH, parameters)
-        cache = parse_body(response, responses.TYPES_BY_CODE).get(log.cache_code)
+        cache = parse_body(response, responses.TYPES_BY_CODE.validate_json).get(log.cache_code)
         type_name = cache.type.lower() if cache else ""
         if mapping.map_type(type_name)[0] is CacheType.EVENT:
             return "Attended"

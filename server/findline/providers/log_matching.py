@@ -25,9 +25,9 @@ def select_matching_ids(
 ) -> list[str]:
     fingerprints = compute_fingerprints(submitted.text)
     return [
-        log.id
+        log["id"]
         for log in upstream_logs
-        if log.type is submitted.type
-        and abs((log.date - submitted.logged_at.date()).days) <= tolerance_days
-        and not fingerprints.isdisjoint(compute_fingerprints(log.text))
+        if log["type"] is submitted.type
+        and abs((log["date"] - submitted.logged_at.date()).days) <= tolerance_days
+        and not fingerprints.isdisjoint(compute_fingerprints(log["text"]))
     ]

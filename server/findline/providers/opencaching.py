@@ -1,6 +1,8 @@
 """One Opencaching site, through OKAPI and OAuth 1.0a."""
 
+from datetime import UTC, datetime, time
 from urllib.parse import parse_qsl
+from zoneinfo import ZoneInfo
 
 import httpx2
 from authlib.integrations.httpx_client import OAuth1Auth
@@ -37,6 +39,14 @@ API_URL_BY_SITE = {
     OpenCachingSite.RO: "https://www.opencaching.ro/okapi",
     OpenCachingSite.UK: "https://opencache.uk/okapi",
     OpenCachingSite.US: "https://www.opencaching.us/okapi",
+}
+TIME_ZONE_BY_SITE = {
+    OpenCachingSite.DE: ZoneInfo("Europe/Berlin"),
+    OpenCachingSite.PL: ZoneInfo("Europe/Warsaw"),
+    OpenCachingSite.NL: ZoneInfo("Europe/Amsterdam"),
+    OpenCachingSite.RO: ZoneInfo("Europe/Bucharest"),
+    OpenCachingSite.UK: ZoneInfo("Europe/London"),
+    OpenCachingSite.US: ZoneInfo("America/Chicago"),
 }
 # attribution_note is left out because OKAPI appends it, with its links, to the description.
 CACHE_FIELDS = (
@@ -75,7 +85,7 @@ SUBMISSION = TypeAdapter(OkapiSubmission)
 
 
 def parse_error(response: httpx2.Response) -> OkapiError:
-    body = parse_optional_body(response, ERROR_BODY)
+    body = parse_optional_body(response, ERROR_BODY.validate_json)
     return body.error if body else OkapiError()
 
 
@@ -96,6 +106,17 @@ def parse_token(response: httpx2.Response) -> Credentials:
     return {"token": values["oauth_token"], "token_secret": values["oauth_token_secret"]}
 
 
+def format_log_time(logged_at: datetime, site_zone: ZoneInfo, now: datetime) -> str:
+    """Returns the instant nearest to logged_at that the site shows on the day the user chose.
+
+    The site refuses a time in the future, so logged_at stays as it is until that day begins there.
+    """
+    day_start = datetime.combine(logged_at.date(), time.min, site_zone)
+    day_end = datetime.combine(logged_at.date(), time.max, site_zone)
+    log_time = logged_at if day_start > now else min(max(logged_at, day_start), day_end)
+    return log_time.isoformat(timespec="seconds")
+
+
 class OpenCachingProvider:
     max_box_side_km: float | None = None
 
@@ -107,6 +128,7 @@ class OpenCachingProvider:
         callback_url: str,
     ) -> None:
         self._services_url = f"{settings.api_url or API_URL_BY_SITE[site]}/services"
+        self._time_zone = TIME_ZONE_BY_SITE[site]
         self._settings = settings
         self._http_client = http_client
         self._callback_url = callback_url
@@ -132,7 +154,7 @@ class OpenCachingProvider:
         response = await self._call_method(
             "GET", "users/user", credentials, {"fields": "uuid|username"}
         )
-        user = parse_body(response, ACCOUNT)
+        user = parse_body(response, ACCOUNT.validate_json)
         return SignInResult(UpstreamAccount(id=user.uuid, username=user.username), credentials)
 
     async def search_caches(
@@ -141,7 +163,7 @@ class OpenCachingProvider:
         response = await self._call_method(
             "GET", "caches/search/bbox", connection.credentials, build_search_parameters(box)
         )
-        search = parse_body(response, responses.SEARCH)
+        search = parse_body(response, responses.SEARCH.validate_json)
         return await fetch_search_page(
             self, connection, search, offset, accept_capped=accept_capped
         )
@@ -149,7 +171,7 @@ class OpenCachingProvider:
     async def fetch_caches(self, connection: Connection, codes: list[str]) -> CacheResults:
         parameters = {"cache_codes": "|".join(codes), "fields": CACHE_FIELDS, "lpc": "10"}
         response = await self._call_method("GET", CACHES_METHOD, connection.credentials, parameters)
-        items = parse_body(response, responses.CACHES_BY_CODE)
+        items = parse_body(response, responses.CACHES_BY_CODE.validate_json)
         return mapping.map_caches(items, short_description_is_html=False)
 
     async def submit_log(self, connection: Connection, log: LogRequest) -> str:
@@ -158,7 +180,7 @@ class OpenCachingProvider:
             "logtype": await self._select_log_type(connection, log),
             "comment": log.text,
             "comment_format": "plaintext",
-            "when": log.logged_at.isoformat(timespec="seconds"),
+            "when": format_log_time(log.logged_at, self._time_zone, datetime.now(UTC)),
             "recommend": "true" if log.awards_favourite else "false",
         }
         if log.password:
@@ -166,7 +188,7 @@ class OpenCachingProvider:
         response = await self._call_method(
             "POST", "logs/submit", connection.credentials, form, ErrorCode.LOG_REFUSED
         )
-        submission = parse_body(response, SUBMISSION)
+        submission = parse_body(response, SUBMISSION.validate_json)
         if not submission.success:
             raise ApiError(ErrorCode.LOG_REFUSED, submission.message)
         if not submission.log_uuid:
@@ -181,7 +203,7 @@ class OpenCachingProvider:
             "lpc": "all",
         }
         response = await self._call_method("GET", CACHES_METHOD, connection.credentials, parameters)
-        cache = parse_body(response, responses.LOGS_BY_CODE).get(log.cache_code)
+        cache = parse_body(response, responses.LOGS_BY_CODE.validate_json).get(log.cache_code)
         own_logs = mapping.map_own_logs(cache, connection.account_id)
         # The site reports the day in its own time zone.
         return select_matching_ids(own_logs, log, tolerance_days=1)
@@ -193,7 +215,7 @@ class OpenCachingProvider:
             return "Didn't find it"
         parameters = {"cache_codes": log.cache_code, "fields": "type"}
         response = await self._call_method("GET", CACHES_METHOD, connection.credentials, parameters)
-        cache = parse_body(response, responses.TYPES_BY_CODE).get(log.cache_code)
+        cache = parse_body(response, responses.TYPES_BY_CODE.validate_json).get(log.cache_code)
         is_event = cache is not None and mapping.map_type(cache.type)[0] is CacheType.EVENT
         return "Attended" if is_event else "Found it"
 

@@ -14,6 +14,9 @@ BATCH_SIZE = 50
 Credentials = dict[str, str]
 """Tokens or cookies. Only the provider that made them reads them."""
 
+Exchange = Callable[[Credentials], Awaitable[Credentials | None]]
+"""Returns new credentials, or None when the service has revoked the old ones."""
+
 
 class Connection(Protocol):
     """One user's connection to one service."""
@@ -21,9 +24,7 @@ class Connection(Protocol):
     account_id: str
     credentials: Credentials
 
-    async def refresh_credentials(
-        self, exchange: Callable[[Credentials], Awaitable[Credentials]]
-    ) -> None:
+    async def refresh_credentials(self, exchange: Exchange) -> None:
         """Replaces credentials, calling exchange only when no other request already has."""
 
 

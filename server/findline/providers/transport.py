@@ -1,15 +1,14 @@
 """HTTP to the listing services, and the failures that mean the same at all of them."""
 
 import asyncio
-from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+import json
+from collections.abc import AsyncIterator, Callable
+from contextlib import asynccontextmanager, suppress
 from http.cookiejar import CookieJar, DefaultCookiePolicy
 from typing import Any, TypeVar
 
 import httpx2
 import structlog
-from pydantic import TypeAdapter, ValidationError
-from tenacity import retry, retry_if_exception_type, stop_after_attempt
 
 from findline.errors import ApiError, ErrorCode
 
@@ -42,12 +41,10 @@ async def limit_upstream_time(timeout_seconds: float) -> AsyncIterator[None]:
         raise ApiError(ErrorCode.UPSTREAM_TIMEOUT) from error
 
 
-@retry(
-    retry=retry_if_exception_type((httpx2.NetworkError, httpx2.RemoteProtocolError)),
-    stop=stop_after_attempt(2),
-    reraise=True,
-)
 async def get_with_retry(client: httpx2.AsyncClient, url: str, **options: Any) -> httpx2.Response:
+    """Tries twice, because the service can close a pooled connection just as it is reused."""
+    with suppress(httpx2.NetworkError, httpx2.RemoteProtocolError):
+        return await client.get(url, **options)
     return await client.get(url, **options)
 
 
@@ -89,16 +86,23 @@ def report_upstream_fault(response: httpx2.Response, reason: str) -> ApiError:
     return ApiError(ErrorCode.UPSTREAM_UNAVAILABLE)
 
 
-def parse_body(response: httpx2.Response, adapter: TypeAdapter[Body]) -> Body:
+def replace_lone_surrogates(content: bytes) -> bytes:
+    """A service that truncates text in UTF-16 can leave half an emoji, which decoders refuse."""
+    return json.dumps(json.loads(content), ensure_ascii=False).encode(errors="replace")
+
+
+def parse_body(response: httpx2.Response, decode: Callable[[bytes], Body]) -> Body:
+    with suppress(ValueError):
+        return decode(response.content)
     try:
-        return adapter.validate_json(response.content)
-    except ValidationError:
-        # Not chained: the ValidationError quotes the body, which can hold a token.
+        return decode(replace_lone_surrogates(response.content))
+    except ValueError:
+        # Not chained: a validation error quotes the body, which can hold a token.
         raise report_upstream_fault(response, "unreadable body") from None
 
 
-def parse_optional_body(response: httpx2.Response, adapter: TypeAdapter[Body]) -> Body | None:
+def parse_optional_body(response: httpx2.Response, decode: Callable[[bytes], Body]) -> Body | None:
     try:
-        return adapter.validate_json(response.content)
-    except ValidationError:
+        return decode(response.content)
+    except ValueError:
         return None

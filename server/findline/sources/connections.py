@@ -1,21 +1,24 @@
 """Loads a user's stored connection and keeps its credentials current."""
 
 import asyncio
-from collections.abc import AsyncIterator, Awaitable, Callable
+from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from dataclasses import dataclass, field
 from uuid import UUID
 
 from cryptography.fernet import InvalidToken
 from sqlalchemy import Update, and_, bindparam, select, update
+from sqlalchemy.exc import DBAPIError
+from tenacity import retry, retry_if_exception_type, stop_after_delay, wait_exponential
 
 from findline.context import AppContext
 from findline.errors import ApiError, ErrorCode
-from findline.providers.protocol import Credentials, Provider
+from findline.providers.protocol import Credentials, Exchange, Provider
 from findline.providers.transport import limit_upstream_time
 from findline.tables import SessionRow, SourceRow
 
-Exchange = Callable[[Credentials], Awaitable[Credentials]]
+STORE_RETRY_SECONDS = 300
+
 
 # One query authenticates the session and loads its user's source.
 SELECT_SOURCE_OF_SESSION = (
@@ -54,9 +57,12 @@ class StoredConnection:
     credentials: Credentials = field(repr=False)
 
     async def refresh_credentials(self, exchange: Exchange) -> None:
+        await self.context.refresh_semaphore.acquire()
+        refresh = asyncio.create_task(self._exchange_and_store(exchange))
+        refresh.add_done_callback(lambda _: self.context.refresh_semaphore.release())
         # The service invalidates the old refresh token at once. The shield lets the new token be
         # stored even when the request's deadline passes first.
-        credentials = await asyncio.shield(self._exchange_under_lock(exchange))
+        credentials = await asyncio.shield(refresh)
         if credentials is None:
             raise ApiError(ErrorCode.SOURCE_REVOKED)
         self.credentials = credentials
@@ -65,25 +71,36 @@ class StoredConnection:
         async with self.context.pool.begin() as database:
             await database.execute(self._build_update(None))
 
-    async def _exchange_under_lock(self, exchange: Exchange) -> Credentials | None:
-        async with self.context.pool.begin() as database:
-            ciphertext = await database.scalar(
-                select(SourceRow.encrypted_credentials)
-                .where(SourceRow.token_ref == self.token_ref)
-                .with_for_update()
-            )
-            stored_credentials = decrypt_credentials(self.context, ciphertext)
-            if stored_credentials != self.credentials:
-                return stored_credentials  # Another request held the lock first.
-
-            try:
+    async def _exchange_and_store(self, exchange: Exchange) -> Credentials | None:
+        new_credentials = None
+        try:
+            async with self.context.pool.begin() as database:
+                ciphertext = await database.scalar(
+                    select(SourceRow.encrypted_credentials)
+                    .where(SourceRow.token_ref == self.token_ref)
+                    .with_for_update()
+                )
+                stored_credentials = decrypt_credentials(self.context, ciphertext)
+                if stored_credentials != self.credentials:
+                    return stored_credentials  # Another request held the lock first.
                 new_credentials = await exchange(self.credentials)
-            except ApiError as error:
-                if error.code is not ErrorCode.SOURCE_REVOKED:
-                    raise
-                new_credentials = None
-            await database.execute(self._build_update(new_credentials))
-            return new_credentials
+                await database.execute(self._build_update(new_credentials))
+        except DBAPIError:
+            if new_credentials is None:
+                raise
+            # The database failed after the exchange, and this is the only valid refresh token.
+            await self._store_with_retry(new_credentials)
+        return new_credentials
+
+    @retry(
+        retry=retry_if_exception_type((DBAPIError, ApiError)),
+        stop=stop_after_delay(STORE_RETRY_SECONDS),
+        wait=wait_exponential(multiplier=0.1, max=5),
+        reraise=True,
+    )
+    async def _store_with_retry(self, credentials: Credentials) -> None:
+        async with self.context.pool.connect() as database:
+            await database.execute(self._build_update(credentials))
 
     def _build_update(self, credentials: Credentials | None) -> Update:
         ciphertext = self.context.keyring.encrypt_values(credentials) if credentials else None

@@ -1,8 +1,9 @@
+import re
 from datetime import UTC, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field
+from pydantic import AwareDatetime, Field, field_validator
 
 from findline.api_model import ApiModel, Password
 
@@ -27,6 +28,14 @@ class LogContent(ApiModel):
     text: str = Field(max_length=20_000)
     favourite: bool
     """Ignored unless type is found."""
+
+    @field_validator("logged_at", mode="before")
+    @classmethod
+    def reject_timestamp(cls, value: object) -> object:
+        """pydantic reads a number as UTC, which loses the offset and so the user's day."""
+        if not re.match(r"\d{4}-", str(value)):
+            raise ValueError("must be an ISO 8601 time with an offset")
+        return value
 
     @property
     def awards_favourite(self) -> bool:

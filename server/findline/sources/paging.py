@@ -105,10 +105,10 @@ async def fetch_page(
     else:
         next_cursor = advance_to_next_box(cursor, truncated)
 
-    return CachePage(
-        caches=results.caches,
-        failed_codes=results.failed_codes,
-        next_cursor=encode_cursor(next_cursor) if next_cursor.tile_index < len(tiles) else None,
-        progress=estimate_progress(next_cursor, len(tiles), search.total_count),
-        truncated=next_cursor.truncated,
-    )
+    return {
+        "caches": results.caches,
+        "failedCodes": results.failed_codes,
+        "nextCursor": encode_cursor(next_cursor) if next_cursor.tile_index < len(tiles) else None,
+        "progress": estimate_progress(next_cursor, len(tiles), search.total_count),
+        "truncated": next_cursor.truncated,
+    }

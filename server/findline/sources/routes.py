@@ -1,6 +1,7 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Body, Depends, Query
+import msgspec
+from fastapi import APIRouter, Body, Depends, Query, Response
 from fastapi.responses import RedirectResponse
 
 from findline.auth.sessions import CurrentUserId, SessionId
@@ -44,6 +45,11 @@ CodesParameter = Annotated[
         description=f"Up to {BATCH_SIZE} upper-case codes, separated by commas.",
     ),
 ]
+
+
+def build_cache_response(body: CachePage | CacheBatch) -> Response:
+    """Skips FastAPI's validation and encoding, which cost more than relaying a page does."""
+    return Response(msgspec.json.encode(body), media_type="application/json")
 
 
 @router.get("")
@@ -104,14 +110,14 @@ async def disconnect_source(
     await store.delete_source(context, user_id, definition.id)
 
 
-@router.get("/{kind}/caches")
+@router.get("/{kind}/caches", response_model=CachePage)
 async def search_caches(
     context: Context,
     session_id: SessionId,
     definition: Definition,
     bbox: BoxParameter,
     cursor: Annotated[str | None, Query(max_length=500)] = None,
-) -> CachePage:
+) -> Response:
     """Returns one page, of up to 50 caches, of those in an area.
 
     Errors: sourceNotConnected, sourceRevoked, quotaExceeded, rateLimited, upstreamRefused,
@@ -122,23 +128,25 @@ async def search_caches(
     except ValueError as error:
         raise ApiError(ErrorCode.INVALID_REQUEST, str(error)) from error
     async with open_connection(context, session_id, definition.id) as connection:
-        return await fetch_page(connection.provider, connection, area, cursor)
+        page = await fetch_page(connection.provider, connection, area, cursor)
+    return build_cache_response(page)
 
 
-@router.get("/{kind}/caches/by-code")
+@router.get("/{kind}/caches/by-code", response_model=CacheBatch)
 async def get_caches_by_code(
     context: Context, session_id: SessionId, definition: Definition, codes: CodesParameter
-) -> CacheBatch:
+) -> Response:
     """Returns the current listings of known caches. Errors: as searchCaches."""
     unique_codes = list(dict.fromkeys(codes.split(",")))
     async with open_connection(context, session_id, definition.id) as connection:
         results = await connection.provider.fetch_caches(connection, unique_codes)
-    returned_codes = {cache.code for cache in results.caches}.union(results.failed_codes)
-    return CacheBatch(
-        caches=results.caches,
-        failed_codes=results.failed_codes,
-        missing_codes=[code for code in unique_codes if code not in returned_codes],
-    )
+    returned_codes = {cache["code"] for cache in results.caches}.union(results.failed_codes)
+    batch: CacheBatch = {
+        "caches": results.caches,
+        "failedCodes": results.failed_codes,
+        "missingCodes": [code for code in unique_codes if code not in returned_codes],
+    }
+    return build_cache_response(batch)
 
 
 @router.post("/{kind}/logs")

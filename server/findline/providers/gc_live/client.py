@@ -25,7 +25,7 @@ CODE_VERIFIER_LENGTH = 64
 
 
 def get_error_message(response: httpx2.Response) -> str | None:
-    body = parse_optional_body(response, ERROR)
+    body = parse_optional_body(response, ERROR.decode)
     return (body.error_message or body.error) if body else None
 
 
@@ -60,7 +60,10 @@ class GcLiveClient:
 
     async def exchange_code(self, code: str, code_verifier: str) -> Credentials:
         form = {"grant_type": "authorization_code", "code": code, "code_verifier": code_verifier}
-        return await self._request_tokens(form, ErrorCode.AUTHORIZATION_EXPIRED)
+        tokens = await self._request_tokens(form)
+        if tokens is None:
+            raise ApiError(ErrorCode.AUTHORIZATION_EXPIRED)
+        return tokens
 
     async def call_api(
         self, connection: Connection, method: str, path: str, **options: Any
@@ -83,13 +86,13 @@ class GcLiveClient:
         url = self._settings.api_url + path
         return await send_request(self._http_client, method, url, headers=headers, **options)
 
-    async def _refresh_tokens(self, credentials: Credentials) -> Credentials:
+    async def _refresh_tokens(self, credentials: Credentials) -> Credentials | None:
         form = {"grant_type": "refresh_token", "refresh_token": credentials["refresh_token"]}
-        return credentials | await self._request_tokens(form, ErrorCode.SOURCE_REVOKED)
+        tokens = await self._request_tokens(form)
+        return credentials | tokens if tokens else None
 
-    async def _request_tokens(
-        self, form: dict[str, str], invalid_grant_code: ErrorCode
-    ) -> Credentials:
+    async def _request_tokens(self, form: dict[str, str]) -> Credentials | None:
+        """Returns None when the service refuses the grant."""
         response = await send_request(
             self._http_client,
             "POST",
@@ -100,9 +103,9 @@ class GcLiveClient:
         )
         if not response.is_success:
             if get_error_message(response) == "invalid_grant":
-                raise ApiError(invalid_grant_code)
+                return None
             raise report_upstream_fault(response, "token refused; check the GC_LIVE__ settings")
-        token = parse_body(response, TOKEN)
+        token = parse_body(response, TOKEN.decode)
         return {
             "access_token": token.access_token,
             "refresh_token": token.refresh_token,

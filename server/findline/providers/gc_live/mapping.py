@@ -94,26 +94,26 @@ def map_type(cache: GcCache) -> tuple[CacheType, str]:
 def map_child(waypoint: GcWaypoint, index: int, cache_code: str) -> CacheChild:
     lat, lon = map_position(waypoint.coordinates)
     raw_type = CHILD_TYPE_BY_ID.get(waypoint.type_id or 0, "Reference Point")
-    return CacheChild(
-        code=(waypoint.prefix or f"{index:02d}") + cache_code.removeprefix("GC"),
-        name=waypoint.name or raw_type,
-        raw_type=raw_type,
-        lat=lat,
-        lon=lon,
-        description=waypoint.description,
-    )
+    return {
+        "code": (waypoint.prefix or f"{index:02d}") + cache_code.removeprefix("GC"),
+        "name": waypoint.name or raw_type,
+        "rawType": raw_type,
+        "lat": lat,
+        "lon": lon,
+        "description": waypoint.description,
+    }
 
 
 def map_log(log: GcLog) -> CacheLog:
-    return CacheLog(
-        id=log.reference_code,
-        type=LOG_TYPE_BY_ID.get(log.type_id, LogType.NOTE),
-        raw_type=log.type_name or "Other",
-        date=log.logged_date.date(),
-        author=log.author,
-        text=log.text or "",
-        text_is_html=False,
-    )
+    return {
+        "id": log.reference_code,
+        "type": LOG_TYPE_BY_ID.get(log.geocache_log_type.id, LogType.NOTE),
+        "rawType": log.geocache_log_type.name or "Other",
+        "date": log.logged_date.date(),
+        "author": log.owner.username if log.owner else None,
+        "text": log.text or "",
+        "textIsHtml": False,
+    }
 
 
 def map_cache(cache: GcCache) -> Cache:
@@ -127,7 +127,7 @@ def map_cache(cache: GcCache) -> Cache:
     attributes = children = logs = None
     if cache.attributes is not None:
         attributes = [
-            CacheAttribute(id=str(attribute.id), name=attribute.name, is_on=attribute.is_on)
+            CacheAttribute(id=str(attribute.id), name=attribute.name, isOn=attribute.is_on)
             for attribute in cache.attributes
         ]
     if cache.additional_waypoints is not None:
@@ -138,38 +138,38 @@ def map_cache(cache: GcCache) -> Cache:
     if cache.geocache_logs is not None:
         logs = [map_log(log) for log in cache.geocache_logs]
 
-    return Cache(
-        code=code,
-        name=cache.name,
-        lat=lat,
-        lon=lon,
-        corrected_lat=corrected_lat,
-        corrected_lon=corrected_lon,
-        type=cache_type,
-        raw_type=raw_type,
-        size=SIZE_BY_ID.get(size.id, CacheSize.UNKNOWN) if size else None,
-        status=STATUS_BY_NAME.get((cache.status or "").lower()),
-        difficulty=normalise_rating(cache.difficulty),
-        terrain=normalise_rating(cache.terrain),
-        owner=cache.owner_alias,
-        hidden_date=cache.placed_date.date() if cache.placed_date else None,
-        time_zone=cache.iana_timezone_id,
-        url=cache.url,
-        attribution=None,
-        favourite_points=cache.favorite_points,
-        found=bool(user_data.found_date) if user_data else None,
-        did_not_find=bool(user_data.dnf_date) if user_data else None,
-        note=user_data.note if user_data else None,
-        requires_password=False,
-        short_description=cache.short_description,
-        short_description_is_html=bool(cache.contains_html),
-        description=cache.long_description,
-        description_is_html=bool(cache.contains_html),
-        hint=cache.hints,
-        attributes=attributes,
-        children=children,
-        logs=logs,
-    )
+    return {
+        "code": code,
+        "name": cache.name,
+        "lat": lat,
+        "lon": lon,
+        "correctedLat": corrected_lat,
+        "correctedLon": corrected_lon,
+        "type": cache_type,
+        "rawType": raw_type,
+        "size": SIZE_BY_ID.get(size.id, CacheSize.UNKNOWN) if size else None,
+        "status": STATUS_BY_NAME.get((cache.status or "").lower()),
+        "difficulty": normalise_rating(cache.difficulty),
+        "terrain": normalise_rating(cache.terrain),
+        "owner": cache.owner_alias,
+        "hiddenDate": cache.placed_date.date() if cache.placed_date else None,
+        "timeZone": cache.iana_timezone_id,
+        "url": cache.url,
+        "attribution": None,
+        "favouritePoints": cache.favorite_points,
+        "found": bool(user_data.found_date) if user_data else None,
+        "didNotFind": bool(user_data.dnf_date) if user_data else None,
+        "note": user_data.note if user_data else None,
+        "requiresPassword": False,
+        "shortDescription": cache.short_description,
+        "shortDescriptionIsHtml": bool(cache.contains_html),
+        "description": cache.long_description,
+        "descriptionIsHtml": bool(cache.contains_html),
+        "hint": cache.hints,
+        "attributes": attributes,
+        "children": children,
+        "logs": logs,
+    }
 
 
 def map_caches(items: list[GcCache | GcReference]) -> CacheResults:
@@ -195,7 +195,7 @@ def format_logged_date(logged_at: datetime, time_zone: str | None) -> str:
     """Returns wall-clock time in the cache's zone, but never on another day than the user chose."""
     try:
         local_time = logged_at.astimezone(ZoneInfo(time_zone)) if time_zone else logged_at
-    except (ZoneInfoNotFoundError, ValueError):
+    except (ZoneInfoNotFoundError, ValueError, OSError):
         local_time = logged_at
     if local_time.date() != logged_at.date():
         local_time = logged_at

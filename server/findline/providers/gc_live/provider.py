@@ -60,7 +60,7 @@ class GcLiveProvider:
             tokens, "GET", "/users/me", params={"fields": responses.USER_FIELDS}
         )
         raise_for_refusal(response)
-        user = parse_body(response, responses.USER)
+        user = parse_body(response, responses.USER.decode)
 
         account_id = user.reference_code
         if not account_id or account_id == HIDDEN_USER_CODE:
@@ -81,7 +81,7 @@ class GcLiveProvider:
             return SearchResults(CacheResults(), offset, is_capped=True)
         raise_for_refusal(response)
 
-        items = parse_body(response, responses.CACHE_LIST)
+        items = parse_body(response, responses.decode_cache_list)
         total_header = response.headers.get("x-total-count", "")
         if not total_header.isdecimal():
             raise report_upstream_fault(response, "x-total-count is missing")
@@ -96,7 +96,7 @@ class GcLiveProvider:
         if response.status_code == 404:
             return CacheResults()
         raise_for_refusal(response)
-        return map_caches(parse_body(response, responses.CACHE_LIST))
+        return map_caches(parse_body(response, responses.decode_cache_list))
 
     async def submit_log(self, connection: Connection, log: LogRequest) -> str:
         if not log.text.strip():
@@ -115,7 +115,7 @@ class GcLiveProvider:
             connection, "POST", "/geocachelogs", params={"fields": "referenceCode"}, json=body
         )
         raise_for_refusal(response, ErrorCode.LOG_REFUSED)
-        return parse_body(response, responses.REFERENCE).reference_code
+        return parse_body(response, responses.REFERENCE.decode).reference_code
 
     async def find_log_ids(self, connection: Connection, log: LogContent) -> list[str]:
         own_logs: list[CacheLog] = []
@@ -128,7 +128,7 @@ class GcLiveProvider:
             }
             response = await self._get_path(connection, "/users/me/geocachelogs", parameters)
             raise_for_refusal(response)
-            page = parse_body(response, responses.LOG_LIST)
+            page = parse_body(response, responses.LOG_LIST.decode)
             own_logs += map(map_log, page)
             if len(page) < BATCH_SIZE:
                 return select_matching_ids(own_logs, log, tolerance_days=0)
@@ -158,13 +158,13 @@ class GcLiveProvider:
         """Returns None when the cache cannot be read, so that a used-up quota blocks no log."""
         parameters = {"referenceCodes": code} | LITE_PARAMETERS
         response = await self._get_path(connection, "/geocaches", parameters)
-        items = parse_body(response, responses.CACHE_LIST) if response.is_success else []
+        items = parse_body(response, responses.decode_cache_list) if response.is_success else []
         return next((item for item in items if isinstance(item, GcCache)), None)
 
     async def _fetch_user(self, connection: Connection) -> GcUser:
         response = await self._get_path(connection, "/users/me", {"fields": responses.USER_FIELDS})
         raise_for_refusal(response)
-        return parse_body(response, responses.USER)
+        return parse_body(response, responses.USER.decode)
 
     async def _get_path(
         self, connection: Connection, path: str, parameters: dict[str, Any]

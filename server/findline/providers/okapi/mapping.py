@@ -95,7 +95,7 @@ def map_attributes(codes: list[str], names: list[str]) -> list[CacheAttribute]:
     """OKAPI builds attrnames from attr_acodes in order, so lists of equal length correspond."""
     has_names = len(names) == len(codes)
     return [
-        CacheAttribute(id=code, name=names[index] if has_names else None, is_on=True)
+        CacheAttribute(id=code, name=names[index] if has_names else None, isOn=True)
         for index, code in enumerate(codes)
     ]
 
@@ -103,26 +103,26 @@ def map_attributes(codes: list[str], names: list[str]) -> list[CacheAttribute]:
 def map_child(waypoint: OkapiWaypoint) -> CacheChild:
     lat, lon = map_position(waypoint.location)
     raw_type = CHILD_TYPE_BY_NAME.get(waypoint.type.lower(), "Reference Point")
-    return CacheChild(
-        code=waypoint.name,
-        name=waypoint.type_name or raw_type,
-        raw_type=raw_type,
-        lat=lat,
-        lon=lon,
-        description=waypoint.description,
-    )
+    return {
+        "code": waypoint.name,
+        "name": waypoint.type_name or raw_type,
+        "rawType": raw_type,
+        "lat": lat,
+        "lon": lon,
+        "description": waypoint.description,
+    }
 
 
 def map_log(log: OkapiLog) -> CacheLog:
-    return CacheLog(
-        id=log.uuid,
-        type=LOG_TYPE_BY_NAME.get(log.type.lower(), LogType.NOTE),
-        raw_type=log.type,
-        date=log.date.date(),
-        author=log.username,
-        text=log.comment or "",
-        text_is_html=True,
-    )
+    return {
+        "id": log.uuid,
+        "type": LOG_TYPE_BY_NAME.get(log.type.lower(), LogType.NOTE),
+        "rawType": log.type,
+        "date": log.date.date(),
+        "author": log.username,
+        "text": log.comment or "",
+        "textIsHtml": True,
+    }
 
 
 def map_own_logs(cache: OkapiCacheLogs | None, account_id: str) -> list[CacheLog]:
@@ -147,38 +147,38 @@ def map_cache(cache: OkapiCache, *, short_description_is_html: bool) -> Cache:
     if cache.latest_logs is not None:
         logs = [map_log(log) for log in cache.latest_logs]
 
-    return Cache(
-        code=cache.code,
-        name=cache.name,
-        lat=lat,
-        lon=lon,
-        corrected_lat=corrected_lat,
-        corrected_lon=corrected_lon,
-        type=cache_type,
-        raw_type=raw_type,
-        size=SIZE_BY_NAME.get(cache.size2.lower(), CacheSize.UNKNOWN) if cache.size2 else None,
-        status=STATUS_BY_NAME.get((cache.status or "").lower()),
-        difficulty=normalise_rating(cache.difficulty),
-        terrain=normalise_rating(cache.terrain),
-        owner=cache.owner.username if cache.owner else None,
-        hidden_date=cache.date_hidden.date() if cache.date_hidden else None,
-        time_zone=None,
-        url=cache.url,
-        attribution=attribution,
-        favourite_points=cache.recommendations,
-        found=cache.is_found,
-        did_not_find=cache.is_not_found,
-        note=cache.my_notes,
-        requires_password=cache.req_passwd,
-        short_description=cache.short_description,
-        short_description_is_html=short_description_is_html,
-        description=cache.description,
-        description_is_html=True,
-        hint=cache.hint2,
-        attributes=attributes,
-        children=children,
-        logs=logs,
-    )
+    return {
+        "code": cache.code,
+        "name": cache.name,
+        "lat": lat,
+        "lon": lon,
+        "correctedLat": corrected_lat,
+        "correctedLon": corrected_lon,
+        "type": cache_type,
+        "rawType": raw_type,
+        "size": SIZE_BY_NAME.get(cache.size2.lower(), CacheSize.UNKNOWN) if cache.size2 else None,
+        "status": STATUS_BY_NAME.get((cache.status or "").lower()),
+        "difficulty": normalise_rating(cache.difficulty),
+        "terrain": normalise_rating(cache.terrain),
+        "owner": cache.owner.username if cache.owner else None,
+        "hiddenDate": cache.date_hidden.date() if cache.date_hidden else None,
+        "timeZone": None,
+        "url": cache.url,
+        "attribution": attribution,
+        "favouritePoints": cache.recommendations,
+        "found": cache.is_found,
+        "didNotFind": cache.is_not_found,
+        "note": cache.my_notes,
+        "requiresPassword": cache.req_passwd,
+        "shortDescription": cache.short_description,
+        "shortDescriptionIsHtml": short_description_is_html,
+        "description": cache.description,
+        "descriptionIsHtml": True,
+        "hint": cache.hint2,
+        "attributes": attributes,
+        "children": children,
+        "logs": logs,
+    }
 
 
 def map_caches(items: dict[str, CacheOrRaw], *, short_description_is_html: bool) -> CacheResults:

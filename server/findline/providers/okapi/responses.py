@@ -16,10 +16,8 @@ from pydantic import (
 )
 from pydantic.dataclasses import dataclass
 
-from findline.providers.fields import (
-    Latitude,
-    Longitude,
-)
+Latitude = Annotated[float, Field(ge=-90, le=90)]
+Longitude = Annotated[float, Field(ge=-180, le=180)]
 
 
 def split_location(value: object) -> object:
