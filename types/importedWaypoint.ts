@@ -61,3 +61,37 @@ export interface ImportedWaypoint {
   didNotFind: boolean;
   logs: ImportedLog[];
 }
+
+/** A plain waypoint with every field absent. It has every key, so that its copies share one object shape. */
+export const EMPTY_IMPORTED_WAYPOINT: ImportedWaypoint = {
+  kind: 'plain',
+  code: '',
+  parentCode: null,
+  name: null,
+  coordinates: null,
+  correctedCoordinates: null,
+  type: 'userPoint',
+  typeImage: 'userPoint',
+  rawType: null,
+  size: null,
+  difficulty: null,
+  terrain: null,
+  status: null,
+  owner: null,
+  hiddenDate: null,
+  favouritePoints: null,
+  url: null,
+  attribution: null,
+  timeZone: null,
+  requiresPassword: null,
+  shortDescription: null,
+  description: null,
+  hint: null,
+  note: null,
+  attributes: null,
+  found: false,
+  didNotFind: false,
+  logs: [],
+  alias: undefined,
+  hasCustomCoordinates: false,
+};

@@ -1,31 +1,13 @@
 import type { ApiSchemas } from '../../types/api';
 import type { Coordinates } from '../../types/geo';
-import type { FormattedText, ImportedLog, ImportedWaypoint } from '../../types/importedWaypoint';
+import {
+  EMPTY_IMPORTED_WAYPOINT,
+  type FormattedText,
+  type ImportedLog,
+  type ImportedWaypoint,
+} from '../../types/importedWaypoint';
 import { extractText } from '../../utils/html';
 import { getCacheType, getPointType } from '../import/rawTypes';
-
-const ABSENT_FIELDS = {
-  parentCode: null,
-  correctedCoordinates: null,
-  size: null,
-  difficulty: null,
-  terrain: null,
-  status: null,
-  owner: null,
-  hiddenDate: null,
-  favouritePoints: null,
-  url: null,
-  attribution: null,
-  timeZone: null,
-  requiresPassword: null,
-  shortDescription: null,
-  hint: null,
-  note: null,
-  attributes: null,
-  found: false,
-  didNotFind: false,
-  logs: [],
-} satisfies Partial<ImportedWaypoint>;
 
 /** The services write unknown coordinates as 0,0. */
 function mapCoordinates(lat: number | null, lon: number | null): Coordinates | null {
@@ -49,7 +31,7 @@ function mapLog(log: ApiSchemas['CacheLog']): ImportedLog {
 
 function mapChild(child: ApiSchemas['CacheChild'], parentCode: string): ImportedWaypoint {
   return {
-    ...ABSENT_FIELDS,
+    ...EMPTY_IMPORTED_WAYPOINT,
     ...getPointType(child.rawType),
     kind: 'child',
     code: child.code,

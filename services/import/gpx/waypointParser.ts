@@ -1,5 +1,9 @@
 import { t } from '../../../locales/i18n';
-import type { FormattedText, ImportedWaypoint } from '../../../types/importedWaypoint';
+import {
+  EMPTY_IMPORTED_WAYPOINT,
+  type FormattedText,
+  type ImportedWaypoint,
+} from '../../../types/importedWaypoint';
 import type { CacheStatus } from '../../../types/waypoint';
 import { getParentCodeBySuffix } from '../merge/matching';
 import { getCacheSize, getCacheType, getPointType } from '../rawTypes';
@@ -47,34 +51,17 @@ function readPoint(record: GpxRecord): ImportedWaypoint {
   const symbol = getText(record, 'sym');
   const rawType = stripTypeAffixes(typeText) ?? symbol;
   return {
-    kind: 'plain',
+    ...EMPTY_IMPORTED_WAYPOINT,
     code: getText(record, 'Code') ?? getChildText(wpt, 'name') ?? '',
-    parentCode: null,
     name: getText(record, 'urlname'),
     coordinates,
     correctedCoordinates,
-    type: 'userPoint',
     typeImage: getPointType(rawType).typeImage,
     rawType,
-    size: null,
-    difficulty: null,
-    terrain: null,
-    status: null,
-    owner: null,
-    hiddenDate: null,
-    favouritePoints: null,
     url: getText(record, 'url') ?? getAttribute(findChild(wpt, 'link'), 'href'),
-    attribution: null,
-    timeZone: null,
-    requiresPassword: null,
-    shortDescription: null,
-    description: null,
-    hint: null,
     note: getText(record, 'GcNote'),
-    attributes: null,
     found: symbol?.toLowerCase() === 'geocache found' || typeText.toLowerCase().endsWith('|found'),
     didNotFind: parseBoolean(getText(record, 'DNF')) ?? false,
-    logs: [],
   };
 }
 
