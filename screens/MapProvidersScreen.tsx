@@ -11,9 +11,11 @@ import { Section } from '../components/ui/Section';
 import { useTileServerDeletion } from '../hooks/settings/useTileServers';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useSettings } from '../hooks/useSettings';
+import { useTheme } from '../style/theme';
 
 export function MapProvidersScreen(): ReactElement {
   const { t } = useTranslation();
+  const { colours } = useTheme();
   const navigation = useAppNavigation();
   const { tileServers } = useSettings();
   const deleteTileServer = useTileServerDeletion();
@@ -33,6 +35,7 @@ export function MapProvidersScreen(): ReactElement {
               subtitle={server.urlTemplate.split('/')[2]}
               trailing={
                 <MenuButton
+                  colour={colours.textMuted}
                   title={server.name}
                   label={t('settings.providers.options', { name: server.name })}
                   items={[

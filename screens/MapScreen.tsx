@@ -60,7 +60,8 @@ export function MapScreen({ route }: ScreenProps<'Map'>): ReactElement {
   useLocationAccessPolling();
 
   const isUncovered = !search.isOpen && selectedWaypointId === null;
-  useSnackbarInset(isUncovered ? cardsHeight : 0);
+  const bottomInset = selectedWaypointId ? sheetHeight : cardsHeight;
+  useSnackbarInset(search.isOpen ? 0 : bottomInset);
   const openProviderSheet = (): void => setIsProviderSheetOpen(true);
 
   return (
@@ -77,7 +78,7 @@ export function MapScreen({ route }: ScreenProps<'Map'>): ReactElement {
                 camera={camera}
                 styleFallback={styleFallback}
                 loadedMarkers={loadedMarkers}
-                bottomInset={selectedWaypointId ? sheetHeight : cardsHeight}
+                bottomInset={bottomInset}
                 onPress={handlePress}
               />
             )

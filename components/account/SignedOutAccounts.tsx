@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { SOURCE_NAMES } from '../../config/sourceNames';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useIsLargeText } from '../../style/fontScale';
 import { spacing } from '../../style/theme';
 import { SOURCE_IDS } from '../../types/source';
 import { Banner } from '../ui/Banner';
@@ -22,6 +23,7 @@ export function SignedOutAccounts(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
+  const isLargeText = useIsLargeText();
   const openSignIn = (): void => navigation.push('SignIn');
 
   return (
@@ -38,24 +40,29 @@ export function SignedOutAccounts(): ReactElement {
         </View>
       </Card>
       <Section title={t('accounts.services')}>
-        {LIVE_SOURCE_IDS.map((sourceId) => (
-          <Row
-            key={sourceId}
-            icon="public"
-            tone={getSourceTone(sourceId)}
-            title={SOURCE_NAMES[sourceId]}
-            subtitle={t('accounts.statuses.notConnected')}
-            trailing={
-              <Button
-                title={t('accounts.connect')}
-                label={t('accounts.connectLabel', { source: SOURCE_NAMES[sourceId] })}
-                variant="text"
-                isCompact
-                onPress={openSignIn}
-              />
-            }
-          />
-        ))}
+        {LIVE_SOURCE_IDS.map((sourceId) => {
+          const connectButton = (
+            <Button
+              title={t('accounts.connect')}
+              label={t('accounts.connectLabel', { source: SOURCE_NAMES[sourceId] })}
+              variant={isLargeText ? 'secondary' : 'text'}
+              isCompact
+              onPress={openSignIn}
+            />
+          );
+          return (
+            <Row
+              key={sourceId}
+              icon="public"
+              tone={getSourceTone(sourceId)}
+              title={SOURCE_NAMES[sourceId]}
+              subtitle={t('accounts.statuses.notConnected')}
+              trailing={!isLargeText && connectButton}
+            >
+              {isLargeText && connectButton}
+            </Row>
+          );
+        })}
       </Section>
     </ScrollContent>
   );

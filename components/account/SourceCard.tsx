@@ -6,6 +6,7 @@ import { SOURCE_NAMES } from '../../config/sourceNames';
 import type { Source } from '../../database/schema/sources';
 import { useSourceConnection } from '../../hooks/sources/useSourceConnection';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsLargeText } from '../../style/fontScale';
 import { spacing } from '../../style/theme';
 import { formatJobTime } from '../job/jobAppearance';
 import { Badge } from '../ui/Badge';
@@ -33,6 +34,7 @@ export function SourceCard({ source, isSessionExpired }: SourceCardProps): React
   const [isFormOpen, setIsFormOpen] = useState(false);
   const { width, fontScale } = useWindowDimensions();
   const isBadgeInline = width / fontScale >= MIN_INLINE_BADGE_WIDTH;
+  const isLargeText = useIsLargeText();
   const name = SOURCE_NAMES[source.id];
   const { status, accountName, lastSync, isAvailable } = source;
   const hasAccount = status !== 'notConnected';
@@ -61,6 +63,7 @@ export function SourceCard({ source, isSessionExpired }: SourceCardProps): React
 
   const badge = renderBadge();
   const canConnect = isAvailable && status !== 'connected';
+  const isConnectInline = canConnect && !hasAccount && !isLargeText;
   const connectButton: ButtonProps = {
     title: t('accounts.connect'),
     label: t('accounts.connectLabel', { source: name }),
@@ -77,7 +80,7 @@ export function SourceCard({ source, isSessionExpired }: SourceCardProps): React
         title={name}
         subtitle={getSubtitle()}
         accessory={isBadgeInline && badge}
-        trailing={canConnect && !hasAccount && <Button {...connectButton} variant="text" />}
+        trailing={isConnectInline && <Button {...connectButton} variant="text" />}
       >
         {!isBadgeInline && badge && <View style={styles.badge}>{badge}</View>}
       </Row>
@@ -86,11 +89,11 @@ export function SourceCard({ source, isSessionExpired }: SourceCardProps): React
           {connection.problem}
         </Text>
       )}
-      {hasAccount && (
+      {(hasAccount || (canConnect && !isConnectInline)) && (
         <View style={styles.block}>
           <ButtonRow>
             {canConnect && <Button {...connectButton} />}
-            {!isSessionExpired && (
+            {hasAccount && !isSessionExpired && (
               <Button
                 title={t('accounts.disconnect')}
                 label={t('accounts.disconnectLabel', { source: name })}

@@ -12,6 +12,7 @@ import { NextTargetOffer } from '../log/NextTargetOffer';
 import { QuickLogButtons } from '../log/QuickLogButtons';
 import { LocationBanner } from '../map/LocationBanner';
 import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
 import { Screen } from '../ui/Screen';
 import { ScrollContent } from '../ui/ScrollContent';
 import { HintCard } from '../waypoint/HintCard';
@@ -48,7 +49,19 @@ export function TargetCompass({ target }: TargetCompassProps): ReactElement {
         },
         { title: t('compass.removeTarget'), icon: 'near-me-disabled', onPress: removeTarget },
       ]}
-      footer={cache?.waypoint.kind === 'cache' && <QuickLogButtons waypointId={cache.waypoint.id} />}
+      footer={
+        cache?.waypoint.kind === 'cache' &&
+        (cache.waypoint.found ? (
+          <Button
+            title={t('compass.removeTarget')}
+            icon="near-me-disabled"
+            variant="secondary"
+            onPress={removeTarget}
+          />
+        ) : (
+          <QuickLogButtons waypointId={cache.waypoint.id} />
+        ))
+      }
     >
       <ScrollContent>
         <NextTargetOffer />

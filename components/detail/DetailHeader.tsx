@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSetMembership } from '../../hooks/lists/useSetMembership';
 import type { WaypointDetail } from '../../services/detail/detailService';
 import { getDisplayName } from '../../services/waypoints/derivedColumns';
+import { useIsLargeText } from '../../style/fontScale';
 import { spacing, useTheme } from '../../style/theme';
 import { Badge } from '../ui/Badge';
 import { IconButton } from '../ui/IconButton';
@@ -24,6 +25,7 @@ export function DetailHeader({ detail, onClose }: DetailHeaderProps): ReactEleme
   const { t } = useTranslation();
   const { colours, tones } = useTheme();
   const setMembership = useSetMembership(waypoint.id);
+  const isLargeText = useIsLargeText();
   const facts = [
     waypoint.code,
     t(`common.types.${waypoint.typeImage}`),
@@ -37,16 +39,16 @@ export function DetailHeader({ detail, onClose }: DetailHeaderProps): ReactEleme
         <Text role="heading" variant="title" numberOfLines={onClose ? 2 : undefined} selectable={!onClose}>
           {getDisplayName(waypoint)}
         </Text>
-        <Text variant="subhead" colour="textMuted" numberOfLines={2}>
-          {facts.filter(Boolean).join(' · ')}
+        <Text variant="subhead" colour="textMuted" numberOfLines={isLargeText ? 4 : 2}>
+          {facts.filter(Boolean).join('\u00A0· ')}
         </Text>
         {(waypoint.found || hasDidNotFind || waypoint.status !== 'active') && (
           <View style={styles.badges}>
-            {waypoint.found && <Badge tone="success" title={t('common.logTypes.found')} />}
+            {waypoint.found && <Badge tone="warning" title={t('common.logTypes.found')} />}
             {hasDidNotFind && <Badge tone="danger" title={t('common.logTypes.didNotFind')} />}
             {waypoint.status !== 'active' && (
               <Badge
-                tone={waypoint.status === 'archived' ? 'danger' : 'warning'}
+                tone={waypoint.status === 'archived' ? 'danger' : 'neutral'}
                 title={t(`common.statuses.${waypoint.status}`)}
               />
             )}

@@ -26,7 +26,13 @@ export function MapCard({ children }: MapCardProps): ReactElement {
   );
 }
 
-const useStyles = createThemedStyles(({ colours }) => ({
-  card: { borderRadius: radius.sheet, backgroundColor: colours.surface, ...shadows.floating },
+const useStyles = createThemedStyles(({ colours, isDark }) => ({
+  card: {
+    borderRadius: radius.sheet,
+    backgroundColor: colours.surface,
+    ...shadows.floating,
+    // A shadow does not show on a dark map.
+    ...(isDark && { borderWidth: 1, borderColor: colours.border }),
+  },
   content: { borderRadius: radius.sheet },
 }));

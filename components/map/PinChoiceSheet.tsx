@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { selectWaypoint } from '../../contexts/mapStore';
 import type { Waypoint } from '../../database/schema/waypoints';
 import { Button } from '../ui/Button';
-import { DividedList } from '../ui/DividedList';
 import { Sheet } from '../ui/Sheet';
 import { WaypointRow } from '../waypoint/WaypointRow';
 
@@ -28,18 +27,16 @@ export function PinChoiceSheet({ waypoints, isOpen, onClose }: PinChoiceSheetPro
 
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={t('map.chooser.title', { count: waypoints.length })}>
-      <DividedList>
-        {waypoints.slice(0, rowCount).map((waypoint) => (
-          <WaypointRow key={waypoint.id} waypoint={waypoint} onPress={chooseWaypoint} />
-        ))}
-        {waypoints.length > rowCount && (
-          <Button
-            title={t('map.chooser.showMore')}
-            variant="text"
-            onPress={() => setRowCount(rowCount + PAGE_SIZE)}
-          />
-        )}
-      </DividedList>
+      {waypoints.slice(0, rowCount).map((waypoint) => (
+        <WaypointRow key={waypoint.id} waypoint={waypoint} onPress={chooseWaypoint} />
+      ))}
+      {waypoints.length > rowCount && (
+        <Button
+          title={t('map.chooser.showMore')}
+          variant="text"
+          onPress={() => setRowCount(rowCount + PAGE_SIZE)}
+        />
+      )}
     </Sheet>
   );
 }

@@ -6,6 +6,7 @@ import { useSearchResults } from '../../hooks/map/useSearchResults';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { formatCoordinates } from '../../utils/coordinates';
 import { DividedList } from '../ui/DividedList';
+import { Divider } from '../ui/Divider';
 import { Row } from '../ui/Row';
 import { WaypointRow } from '../waypoint/WaypointRow';
 import { MapCard } from './MapCard';
@@ -46,22 +47,23 @@ export function SearchResults({ search }: SearchResultsProps): ReactElement | nu
   if (!matches) return null;
   return (
     <MapCard>
-      <DividedList>
-        {matches.length === 0 && (
-          <Row
-            icon="search-off"
-            tone="neutral"
-            title={t('map.search.noMatches')}
-            subtitle={t('map.search.noMatchesHint')}
-          />
-        )}
-        {matches.length > 1 && (
+      {matches.length === 0 && (
+        <Row
+          icon="search-off"
+          tone="neutral"
+          title={t('map.search.noMatches')}
+          subtitle={t('map.search.noMatchesHint')}
+        />
+      )}
+      {matches.length > 1 && (
+        <>
           <Row icon="zoom-out-map" title={t('map.search.showAll')} onPress={search.submit} />
-        )}
-        {matches.map((waypoint) => (
-          <WaypointRow key={waypoint.id} waypoint={waypoint} onPress={search.showWaypoint} />
-        ))}
-      </DividedList>
+          <Divider />
+        </>
+      )}
+      {matches.map((waypoint) => (
+        <WaypointRow key={waypoint.id} waypoint={waypoint} onPress={search.showWaypoint} />
+      ))}
     </MapCard>
   );
 }

@@ -6,6 +6,7 @@ import type { Waypoint } from '../../database/schema/waypoints';
 import { useGuidance } from '../../hooks/location/useGuidance';
 import { useSettings } from '../../hooks/useSettings';
 import { getDisplayCoordinates, getDisplayName } from '../../services/waypoints/derivedColumns';
+import { MAX_BAR_FONT_SCALE } from '../../style/fontScale';
 import { spacing } from '../../style/theme';
 import { formatDistance } from '../../utils/formatting';
 import { Text } from '../ui/Text';
@@ -44,14 +45,14 @@ export function TargetSummary({ target, onPress }: TargetSummaryProps): ReactEle
         <Text weight="500" numberOfLines={2}>
           {getDisplayName(target)}
         </Text>
-        <Text variant="subhead" colour="textMuted">
+        <Text variant="subhead" colour="textMuted" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {facts.filter(Boolean).join(' · ')}
         </Text>
       </View>
       <Text
         variant="title"
         colour={hasArrived ? 'successText' : 'link'}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         style={styles.distance}
       >
         {formatDistance(guidance?.distanceM ?? null, units)}

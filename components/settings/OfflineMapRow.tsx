@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useOfflineMapDeletion } from '../../hooks/settings/useOfflineMaps';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { OfflinePack } from '../../platform/offlinePacks';
+import { useTheme } from '../../style/theme';
 import { formatBytes } from '../../utils/formatting';
 import { MenuButton } from '../ui/MenuButton';
 import { Row } from '../ui/Row';
@@ -14,6 +15,7 @@ interface OfflineMapRowProps {
 
 export function OfflineMapRow({ pack }: OfflineMapRowProps): ReactElement {
   const { t } = useTranslation();
+  const { colours } = useTheme();
   const navigation = useAppNavigation();
   const deleteMap = useOfflineMapDeletion();
   const size = formatBytes(pack.bytes);
@@ -27,6 +29,7 @@ export function OfflineMapRow({ pack }: OfflineMapRowProps): ReactElement {
       onPress={showOnMap}
       trailing={
         <MenuButton
+          colour={colours.textMuted}
           title={pack.name}
           label={t('settings.offlineMaps.options', { name: pack.name })}
           items={[

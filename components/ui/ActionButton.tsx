@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { MAX_BAR_FONT_SCALE } from '../../style/fontScale';
 import { sizes, spacing, useTheme } from '../../style/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -34,7 +35,12 @@ export function ActionButton({
       style={styles.button}
     >
       <Icon name={icon} colour={isDestructive ? colours.danger : colours.primary} />
-      <Text variant="caption" colour={isDestructive ? 'dangerText' : 'textMuted'} isCentred>
+      <Text
+        variant="caption"
+        colour={isDestructive ? 'dangerText' : 'textMuted'}
+        isCentred
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      >
         {title}
       </Text>
     </Touchable>

@@ -6,13 +6,19 @@ import { createThemedStyles, spacing } from '../../style/theme';
 
 interface FooterProps {
   children: ReactNode;
+  onHeightChange?: (height: number) => void;
 }
 
 /** The bar that holds a screen's or a sheet's main buttons. */
-export function Footer({ children }: FooterProps): ReactElement {
+export function Footer({ children, onHeightChange }: FooterProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
   return (
-    <View style={[useStyles().footer, { paddingBottom: Math.max(bottom, spacing.md) }]}>{children}</View>
+    <View
+      style={[useStyles().footer, { paddingBottom: Math.max(bottom, spacing.md) }]}
+      onLayout={({ nativeEvent }) => onHeightChange?.(nativeEvent.layout.height)}
+    >
+      {children}
+    </View>
   );
 }
 

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Colours, Tone } from '../../style/colours';
+import { useIsLargeText } from '../../style/fontScale';
 import { spacing, useTheme } from '../../style/theme';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
@@ -36,17 +37,23 @@ export interface RowProps {
 export function Row(props: RowProps): ReactElement {
   const { title, subtitle, icon, leading, value, trailing, onPress } = props;
   const { colours } = useTheme();
+  const isLargeText = useIsLargeText();
+  const valueText = value ? (
+    <Text variant="subhead" colour="textMuted" numberOfLines={2} style={!isLargeText && styles.value}>
+      {value}
+    </Text>
+  ) : null;
   const mainStyle = [styles.main, !!trailing && styles.mainBeforeTrailing];
   const content = (
     <>
       {leading ?? (icon && <IconTile name={icon} tone={props.tone} />)}
-      <View style={styles.text}>
+      <View style={[styles.text, !!value && styles.textBeforeValue]}>
         <Text
           weight={props.isTitleMonospace ? '400' : '500'}
           variant={props.isTitleMonospace ? 'subhead' : 'body'}
           colour={props.titleColour}
           isMonospace={props.isTitleMonospace}
-          numberOfLines={2}
+          numberOfLines={isLargeText ? 4 : 2}
         >
           {title}
         </Text>
@@ -55,13 +62,10 @@ export function Row(props: RowProps): ReactElement {
             {subtitle}
           </Text>
         ) : null}
+        {isLargeText && valueText}
         {props.children}
       </View>
-      {value ? (
-        <Text variant="subhead" colour="textMuted" numberOfLines={2} style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
+      {!isLargeText && valueText}
       {props.accessory}
       {props.hasChevron && <Icon name="chevron-right" size={22} colour={colours.iconMuted} />}
     </>
@@ -100,6 +104,8 @@ const styles = StyleSheet.create({
   },
   mainBeforeTrailing: { paddingRight: spacing.sm },
   text: { flex: 1 },
-  value: { maxWidth: '35%', textAlign: 'right' },
+  // The value wraps before a word of the title has to break.
+  textBeforeValue: { minWidth: 96 },
+  value: { flexShrink: 1, maxWidth: '35%', textAlign: 'right' },
   trailing: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.xs },
 });

@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { openGlobalMenu } from '../../contexts/globalMenuStore';
 import type { MenuItems } from '../../hooks/menuItems';
+import { useSnackbarInset } from '../../hooks/useSnackbarInset';
+import { MAX_BAR_FONT_SCALE } from '../../style/fontScale';
 import { createThemedStyles, spacing } from '../../style/theme';
 import { Footer } from './Footer';
 import { IconButton } from './IconButton';
@@ -42,6 +44,8 @@ export function Screen({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  useSnackbarInset(footer ? footerHeight : 0);
   const globalMenuItem = { title: t('common.menu.open'), icon: 'menu', onPress: openGlobalMenu } as const;
   return (
     // Android draws edge to edge and does not resize the window for the keyboard, so both systems need padding.
@@ -52,7 +56,13 @@ export function Screen({
           label={t(isForm ? 'common.actions.close' : 'common.actions.back')}
           onPress={onBack ?? navigation.goBack}
         />
-        <Text role="heading" variant="heading" numberOfLines={1} style={styles.title}>
+        <Text
+          role="heading"
+          variant="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={styles.title}
+        >
           {title}
         </Text>
         {headerActions}
@@ -63,7 +73,7 @@ export function Screen({
         )}
       </View>
       <View style={[styles.body, isGrouped && styles.grouped]}>{children}</View>
-      {footer ? <Footer>{footer}</Footer> : null}
+      {footer ? <Footer onHeightChange={setFooterHeight}>{footer}</Footer> : null}
     </KeyboardAvoidingView>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useIsLargeText } from '../../style/fontScale';
 import { createThemedStyles, radius, shadows, sizes, spacing } from '../../style/theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -19,8 +20,9 @@ export function SegmentedControl<T>({
   onChange,
 }: SegmentedControlProps<T>): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View role="radiogroup" aria-label={label} style={[styles.track, isLargeText && styles.wrapped]}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -32,7 +34,14 @@ export function SegmentedControl<T>({
             style={styles.touchArea}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
-              <Text variant="subhead" weight="500" colour={isSelected ? 'text' : 'textMuted'} isCentred>
+              <Text
+                variant="subhead"
+                weight="500"
+                colour={isSelected ? 'text' : 'textMuted'}
+                isCentred
+                numberOfLines={1}
+                adjustsFontSizeToFit
+              >
                 {option.title}
               </Text>
             </View>
@@ -45,12 +54,19 @@ export function SegmentedControl<T>({
 
 const useStyles = createThemedStyles(({ colours }) => ({
   track: {
+    paddingHorizontal: 2,
     flexDirection: 'row',
-    flexWrap: 'wrap',
     borderRadius: radius.card,
     backgroundColor: colours.track,
   },
-  touchArea: { flexGrow: 1, minHeight: sizes.touchTarget, padding: 3 },
+  wrapped: { flexWrap: 'wrap' },
+  touchArea: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: sizes.touchTarget,
+    paddingVertical: 3,
+    paddingHorizontal: 1,
+  },
   segment: {
     flexGrow: 1,
     paddingHorizontal: spacing.xs,

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import type { Waypoint } from '../../database/schema/waypoints';
 import { getDisplayName } from '../../services/waypoints/derivedColumns';
+import { useIsLargeText } from '../../style/fontScale';
 import { createThemedStyles, radius, sizes, spacing, useTheme } from '../../style/theme';
 import type { WaypointSort } from '../../types/filter';
 import { Badge } from '../ui/Badge';
@@ -38,6 +39,7 @@ export const WaypointRow = memo(function WaypointRow({
   const styles = useStyles();
   const { t } = useTranslation();
   const { colours } = useTheme();
+  const lineCount = useIsLargeText() ? 3 : 1;
   const badges = getRowBadges(waypoint, listIds, sort);
   const hasThirdLine = waypoint.recentLogs !== '' || badges.length > 0;
   return (
@@ -62,7 +64,7 @@ export const WaypointRow = memo(function WaypointRow({
           <Text
             weight="500"
             colour={waypoint.status === 'active' ? 'text' : 'textMuted'}
-            numberOfLines={1}
+            numberOfLines={lineCount}
             style={styles.name}
           >
             {getDisplayName(waypoint)}
@@ -73,7 +75,7 @@ export const WaypointRow = memo(function WaypointRow({
             </View>
           )}
         </View>
-        <Text variant="subhead" colour="textMuted" numberOfLines={1}>
+        <Text variant="subhead" colour="textMuted" numberOfLines={lineCount}>
           {describeWaypoint(waypoint)}
         </Text>
         {hasThirdLine && (

@@ -43,7 +43,7 @@ export function getRowBadges(
   const didNotFindCount = found ? 0 : countRecentDidNotFinds(recentLogs);
   const candidates: [title: string | false | null, tone: Tone][] = [
     [describeSortValue(waypoint, sort), 'accent'],
-    [status !== 'active' && t(`common.statuses.${status}`), 'neutral'],
+    [status !== 'active' && t(`common.statuses.${status}`), status === 'archived' ? 'danger' : 'neutral'],
     [found && t('common.systemLists.found'), 'warning'],
     [didNotFind && !found && t('waypoints.row.didNotFind'), 'danger'],
     [didNotFindCount > 0 && t('waypoints.row.recentDidNotFinds', { count: didNotFindCount }), 'danger'],
