@@ -1,5 +1,6 @@
 """Converts between the Groundspeak API's values and the API's own."""
 
+from collections.abc import Sequence
 from datetime import datetime
 from zoneinfo import ZoneInfo, ZoneInfoNotFoundError
 
@@ -172,7 +173,7 @@ def map_cache(cache: GcCache) -> Cache:
     }
 
 
-def map_caches(items: list[GcCache | GcReference]) -> CacheResults:
+def map_caches(items: Sequence[GcCache | GcReference]) -> CacheResults:
     return CacheResults(
         caches=[map_cache(item) for item in items if isinstance(item, GcCache)],
         failed_codes=[item.reference_code for item in items if not isinstance(item, GcCache)],

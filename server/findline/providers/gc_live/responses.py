@@ -1,5 +1,6 @@
 """The parts of the Groundspeak API's responses that are read. Unset values are absent or null."""
 
+from collections.abc import Sequence
 from datetime import datetime
 from typing import Annotated
 
@@ -124,6 +125,7 @@ class GcToken(msgspec.Struct):
 
 # strict=False also accepts numbers that are written as strings.
 RAW_LIST = Decoder(list[msgspec.Raw])
+CACHE_LIST = Decoder(list[GcCache], strict=False)
 CACHE = Decoder(GcCache, strict=False)
 LOG_LIST = Decoder(list[GcLog], strict=False)
 REFERENCE = Decoder(GcReference)
@@ -140,5 +142,8 @@ def decode_cache(item: msgspec.Raw) -> GcCache | GcReference:
         return REFERENCE.decode(item)
 
 
-def decode_cache_list(body: bytes) -> list[GcCache | GcReference]:
-    return [decode_cache(item) for item in RAW_LIST.decode(body)]
+def decode_cache_list(body: bytes) -> Sequence[GcCache | GcReference]:
+    try:
+        return CACHE_LIST.decode(body)
+    except ValueError:
+        return [decode_cache(item) for item in RAW_LIST.decode(body)]
