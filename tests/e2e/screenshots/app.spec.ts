@@ -7,6 +7,7 @@ test('global menu', async ({ page }) => {
   await openApp(page);
   await press(page, 'Main menu');
   await expect(page.getByRole('dialog', { name: 'Findline' })).toBeVisible();
+  await expect(page.getByText('0 stored')).toBeVisible();
   await capture(page, 'app-global-menu');
 });
 

@@ -111,6 +111,10 @@ test('sheet', async ({ page }) => {
   await openScreen(page, 'Map', { focus: { waypointId } });
   await expect(page.getByRole('heading', { name: 'Three Bridges' })).toBeVisible();
   await capture(page, 'detail-sheet');
+  await press(page, 'Copy coordinates');
+  await press(page, /Decimal degrees/);
+  await expect(page.getByTestId('snackbar')).toBeVisible();
+  await capture(page, 'detail-sheet-message');
   await press(page, /^Description/, 'radio');
   await expect(page.getByText('count the lanterns')).toBeVisible();
   await capture(page, 'detail-sheet-expanded');
@@ -130,6 +134,7 @@ test('scan, formula and projection', async ({ page }) => {
   await press(page, /^Final/);
   await fillField(page, 'Value of B', '6');
   await fillField(page, 'Value of C', '5');
+  await expect(page.getByText('Not known yet')).toBeHidden();
   await capture(page, 'formula-child');
   await press(page, 'Edit formula');
   await fillField(page, 'Value of C', '3');
@@ -162,6 +167,7 @@ test('scan, formula and projection', async ({ page }) => {
     },
     [listId, waypointId],
   );
+  await expect(page.getByText('Still missing: F, G').last()).toBeVisible();
   await capture(page, 'formula-list');
   await openScreen(page, 'Formula', { parentId: waypointId, waypointId: await findIdByName(page, 'Bonus') });
   await capture(page, 'formula-shared');

@@ -178,8 +178,8 @@ test('log visit and templates', async ({ page, context }) => {
   await press(page, /^Found$/);
   await expect(page.getByText(/^Next ·/)).toBeVisible();
   await capture(page, 'logs-next-target');
+  await press(page, /^Set .* as target/);
   await openScreen(page, 'Compass');
-  await press(page, 'Dismiss next target');
   await press(page, 'Did not find');
   await expect(page.getByText(/^Next ·/).last()).toBeInViewport();
   await capture(page, 'logs-next-target-compass');

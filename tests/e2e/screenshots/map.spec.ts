@@ -53,6 +53,7 @@ test('pins, search and menus', async ({ page }) => {
   await expect(page.getByText('Show all matches on the map')).toBeVisible();
   await capture(page, 'map-search');
   await page.getByRole('searchbox').fill('zebra');
+  await expect(page.getByText('No stored waypoint matches')).toBeVisible();
   await capture(page, 'map-search-empty');
   await page.getByRole('searchbox').fill('N 52 22.123 E 4 53.456');
   await capture(page, 'map-search-coordinates');

@@ -56,9 +56,9 @@ test('compass', async ({ page }) => {
   await openCompass(page);
   await capture(page, 'compass');
   await press(page, 'Found');
-  await expect(page.getByText(/Next unfound/).last()).toBeVisible();
+  await expect(page.getByText(/^Next/).last()).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Did not find' })).toBeHidden();
   await capture(page, 'compass-next-target');
-  await press(page, 'More options');
   await press(page, 'Remove target');
   await capture(page, 'compass-no-target');
 });

@@ -37,10 +37,30 @@ async function findAccessibilityViolations(page) {
   );
 }
 
+/** A theme change reloads the map's style. A hidden map, or one whose style failed to load, draws nothing. */
+async function waitForMapRedraw(page) {
+  await page.waitForFunction(() => {
+    const map = window.previewMap;
+    if (!map?.style || !map.getContainer().checkVisibility()) return true;
+    return map.getLayer('pin-symbol') && map.loaded() && !map.isMoving();
+  });
+}
+
+/** Playwright scrolls a control into view even inside `overflow: hidden`, which a phone never scrolls. */
+async function resetClippedScrollOffsets(page) {
+  await page.evaluate(() => {
+    for (const element of document.querySelectorAll('div')) {
+      if (element.scrollTop > 0 && getComputedStyle(element).overflowY === 'hidden') element.scrollTop = 0;
+    }
+  });
+}
+
 async function applyVariant(page, { colorScheme, width, height }) {
   await page.emulateMedia({ colorScheme });
   await page.setViewportSize({ width, height });
   await page.waitForTimeout(ANIMATION_DURATION_MS);
+  await waitForMapRedraw(page);
+  await resetClippedScrollOffsets(page);
 }
 
 /** Writes screenshots/<name>.<theme>-<width>.png for each variant, and checks accessibility in each theme. */
