@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { getListSymbol } from '../components/list/listSymbols';
 import { OwnListRow } from '../components/list/OwnListRow';
 import { ReorderRow } from '../components/list/ReorderRow';
-import { useCreationMenuItems } from '../hooks/waypoints/useCreationMenuItems';
 import { Button } from '../components/ui/Button';
 import { IconButton } from '../components/ui/IconButton';
 import { QueryState } from '../components/ui/QueryState';
@@ -15,6 +14,7 @@ import { Section } from '../components/ui/Section';
 import { useListEditing } from '../hooks/lists/useListEditing';
 import { useListSummaries } from '../hooks/lists/useLists';
 import { useAppNavigation } from '../hooks/useAppNavigation';
+import { useCreationMenuItems } from '../hooks/waypoints/useCreationMenuItems';
 import type { ListSummary } from '../types/list';
 import { formatCount } from '../utils/formatting';
 

@@ -1,6 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { CrashBoundary } from '../components/app/CrashBoundary';
+import type { RouteParameters } from '../types/navigation';
 import { AboutScreen } from './AboutScreen';
 import { AccountsScreen } from './AccountsScreen';
 import { BackupScreen } from './BackupScreen';
@@ -28,8 +30,6 @@ import { TileServerScreen } from './TileServerScreen';
 import { WaypointDetailScreen } from './WaypointDetailScreen';
 import { WaypointEditScreen } from './WaypointEditScreen';
 import { WaypointsScreen } from './WaypointsScreen';
-import { CrashBoundary } from '../components/app/CrashBoundary';
-import type { RouteParameters } from '../types/navigation';
 
 const Stack = createNativeStackNavigator<RouteParameters>();
 

@@ -2,13 +2,13 @@ import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CountComparison } from './CountComparison';
 import type { RestorePreview } from '../../services/backup/stagedBackup';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
+import { CountComparison } from './CountComparison';
 
 interface RestoreSheetProps {
   preview: RestorePreview;

@@ -2,8 +2,8 @@ import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { WaypointDetail } from '../../services/detail/detailService';
 import { convertTextToHtml } from '../../services/detail/convertToHtml';
+import type { WaypointDetail } from '../../services/detail/detailService';
 import { spacing } from '../../style/theme';
 import { Chip } from '../ui/Chip';
 import { ChipGroup } from '../ui/ChipGroup';

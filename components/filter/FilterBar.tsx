@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { useLists } from '../../hooks/lists/useLists';
+import { getFilterCriteria } from '../../services/waypoints/filterCriteria';
 import { spacing } from '../../style/theme';
 import { EMPTY_FILTER } from '../../types/filter';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
 import { Sheet } from '../ui/Sheet';
-import { getFilterCriteria } from '../../services/waypoints/filterCriteria';
 import type { FilterEditorProps } from './filterFields';
 import { FilterFooter } from './FilterFooter';
 import { FilterForm } from './FilterForm';

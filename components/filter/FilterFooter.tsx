@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { useSavedFilters } from '../../hooks/filter/useSavedFilters';
 import { useWaypointCount } from '../../hooks/waypoints/useWaypointCount';
+import { findSavedFilter, getFilterCriteria } from '../../services/waypoints/filterCriteria';
 import { spacing, useTheme } from '../../style/theme';
 import { restrictToList, type WaypointFilter } from '../../types/filter';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
-import { findSavedFilter, getFilterCriteria } from '../../services/waypoints/filterCriteria';
 
 interface FilterFooterProps {
   filter: WaypointFilter;

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSavedFilters } from '../../hooks/filter/useSavedFilters';
+import { findSavedFilter } from '../../services/waypoints/filterCriteria';
 import { EMPTY_FILTER } from '../../types/filter';
 import { Chip } from '../ui/Chip';
 import { ChipGroup } from '../ui/ChipGroup';
-import { findSavedFilter } from '../../services/waypoints/filterCriteria';
 import type { FilterEditorProps } from './filterFields';
 import { FilterSection } from './FilterSection';
 

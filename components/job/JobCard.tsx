@@ -2,7 +2,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { formatJobState, getJobAppearance, getKnownProgress, hasVisibleCounts } from './jobAppearance';
 import type { Job } from '../../database/schema/jobs';
 import { useCancelJob } from '../../hooks/jobs/useJobs';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -16,6 +15,7 @@ import { ProgressBar } from '../ui/ProgressBar';
 import { Row } from '../ui/Row';
 import { Stats } from '../ui/Stats';
 import { Text } from '../ui/Text';
+import { formatJobState, getJobAppearance, getKnownProgress, hasVisibleCounts } from './jobAppearance';
 
 const COUNT_KEYS = ['added', 'updated', 'failed'] as const;
 

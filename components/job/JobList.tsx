@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { JobListItem } from './JobListItem';
-import { RequestSection } from './RequestSection';
 import type { Job } from '../../database/schema/jobs';
 import { isJobActive } from '../../services/jobs';
 import { spacing } from '../../style/theme';
 import { SectionTitle } from '../ui/SectionTitle';
+import { JobListItem } from './JobListItem';
+import { RequestSection } from './RequestSection';
 
 interface JobListProps {
   /** Newest first. */

@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { hasVisibleCounts, RECORD_APPEARANCES } from './jobAppearance';
-import { JobCard } from './JobCard';
 import type { Job } from '../../database/schema/jobs';
 import { useJobRecordCounts } from '../../hooks/jobs/useJobReport';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { isJobActive } from '../../services/jobs';
 import { spacing } from '../../style/theme';
 import { Badge } from '../ui/Badge';
+import { hasVisibleCounts, RECORD_APPEARANCES } from './jobAppearance';
+import { JobCard } from './JobCard';
 
 const BADGE_KINDS = ['moved', 'disabled', 'archived', 'missing', 'failed'] as const;
 

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { JobCard } from './JobCard';
-import { ReportGroup } from './ReportGroup';
 import type { JobReport } from '../../services/jobs';
 import { Row } from '../ui/Row';
 import { ScrollContent } from '../ui/ScrollContent';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
+import { JobCard } from './JobCard';
+import { ReportGroup } from './ReportGroup';
 
 /** What needs the user's attention comes first. */
 const GROUP_ORDER = ['failed', 'moved', 'disabled', 'archived', 'missing', 'new'] as const;

@@ -1,8 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RECORD_APPEARANCES } from './jobAppearance';
-import { ReportRecordList } from './ReportRecordList';
 import type { Job } from '../../database/schema/jobs';
 import { useTheme } from '../../style/theme';
 import type { JobRecordKind } from '../../types/job';
@@ -11,6 +9,8 @@ import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Row';
 import { Section } from '../ui/Section';
 import { Touchable } from '../ui/Touchable';
+import { RECORD_APPEARANCES } from './jobAppearance';
+import { ReportRecordList } from './ReportRecordList';
 
 interface ReportGroupProps {
   job: Job;

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ReportRecordRow } from './ReportRecordRow';
 import { useJobRecords } from '../../hooks/jobs/useJobReport';
 import type { JobRecordKind } from '../../types/job';
 import { Button } from '../ui/Button';
 import { DividedList } from '../ui/DividedList';
 import { QueryState } from '../ui/QueryState';
+import { ReportRecordRow } from './ReportRecordRow';
 
 interface ReportRecordListProps {
   jobId: string;

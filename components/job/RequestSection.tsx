@@ -1,13 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatJobTime, getJobAppearance } from './jobAppearance';
 import type { Job } from '../../database/schema/jobs';
 import { sizes, useTheme } from '../../style/theme';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Row';
 import { Section } from '../ui/Section';
+import { formatJobTime, getJobAppearance } from './jobAppearance';
 
 const COLLAPSED_REQUEST_COUNT = 5;
 

@@ -2,7 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useListMenuItems } from '../../hooks/lists/useListMenuItems';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useResultMenuItems } from '../../hooks/waypoints/useResultMenuItems';
 import { spacing, useTheme } from '../../style/theme';
 import { EMPTY_FILTER, restrictToList } from '../../types/filter';
 import type { ListSummary } from '../../types/list';
@@ -10,8 +12,6 @@ import { MenuButton } from '../ui/MenuButton';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Row } from '../ui/Row';
 import { getListSymbol } from './listSymbols';
-import { useListMenuItems } from '../../hooks/lists/useListMenuItems';
-import { useResultMenuItems } from '../../hooks/waypoints/useResultMenuItems';
 
 interface OwnListRowProps {
   list: ListSummary;

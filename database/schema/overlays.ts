@@ -1,8 +1,8 @@
 import { index, integer, primaryKey, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { importFiles } from './files';
 import type { BoundingBox } from '../../types/geo';
 import type { ShapeGeometry, ShapeStyle } from '../../types/overlay';
+import { importFiles } from './files';
 
 /** The shapes of one import of a file. Each import has a new id, so an id always means the same shapes. */
 export const overlays = sqliteTable('overlays', {

@@ -1,7 +1,7 @@
 import path from 'node:path';
 
-import { openNodeSqlDriver } from './nodeSqlDriver';
 import type { BackupStorage } from '../../platform/backupStorage';
+import { openNodeSqlDriver } from './nodeSqlDriver';
 
 export function createNodeBackupStorage(storageDirectory: string): BackupStorage {
   return {

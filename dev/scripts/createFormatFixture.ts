@@ -4,12 +4,12 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 
-import { insertFormatFixtureRows } from './formatFixtureRows';
 import { DATABASE_FILE_NAME } from '../../config/storage';
 import { MIGRATIONS } from '../../database/migrations.generated';
 import { writeBackup } from '../../services/backup/writeBackup';
 import { startServices } from '../../services/startServices';
 import { createNodeAdapters } from '../node/createNodeAdapters';
+import { insertFormatFixtureRows } from './formatFixtureRows';
 
 const BACKUP_FILE_NAME = 'backup.findline';
 const OUTPUT_DIRECTORY = path.join(__dirname, `../../tests/fixtures/formats/v${MIGRATIONS.length}`);

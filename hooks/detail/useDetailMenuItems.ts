@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { useShareWaypoint } from './useShareWaypoint';
+import type { WaypointDetail } from '../../services/detail/detailService';
 import { useGpxExport } from '../export/useGpxExport';
+import type { MenuItems } from '../menuItems';
 import { useLiveImport } from '../sources/useLiveImport';
 import { useAppNavigation } from '../useAppNavigation';
 import { useDeleteWaypoints } from '../waypoints/useDeleteWaypoints';
-import type { WaypointDetail } from '../../services/detail/detailService';
-import type { MenuItems } from '../menuItems';
+import { useShareWaypoint } from './useShareWaypoint';
 
 /** The local menu of Waypoint detail, for the screen's header and the More action. */
 export function useDetailMenuItems(

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
+import { isSystemListId, type NamedList } from '../../types/list';
 import { useFileImport } from '../files/useFileImport';
-import { useListEditing } from './useListEditing';
+import type { MenuItems } from '../menuItems';
 import { useLiveImport } from '../sources/useLiveImport';
 import { useAppNavigation } from '../useAppNavigation';
-import { isSystemListId, type NamedList } from '../../types/list';
-import type { MenuItems } from '../menuItems';
+import { useListEditing } from './useListEditing';
 
 /** The actions on list itself. Without a list there are none. */
 export function useListMenuItems(

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFileImport } from '../files/useFileImport';
-import { useAppNavigation } from '../useAppNavigation';
 import type { MenuItems } from '../menuItems';
+import { useAppNavigation } from '../useAppNavigation';
 
 /** The ways to get new waypoints. */
 export function useCreationMenuItems(): MenuItems {

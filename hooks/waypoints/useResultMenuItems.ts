@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { useGpxExport } from '../export/useGpxExport';
 import type { WaypointFilter } from '../../types/filter';
+import { useGpxExport } from '../export/useGpxExport';
 import type { MenuItems } from '../menuItems';
 import { useShowOnMap } from './useShowOnMap';
 

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useFilterStore } from '../../contexts/filterStore';
 import { showMessage } from '../../contexts/snackbarStore';
-import { useAppNavigation } from '../useAppNavigation';
-import type { WaypointFilter } from '../../types/filter';
 import { getFilterCriteria } from '../../services/waypoints/filterCriteria';
+import type { WaypointFilter } from '../../types/filter';
+import { useAppNavigation } from '../useAppNavigation';
 
 /** Makes a filter the shared one, and fits the map to its matches. */
 export function useShowOnMap(): (filter: WaypointFilter) => void {

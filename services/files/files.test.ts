@@ -1,8 +1,8 @@
-import { toIncomingFile } from './incomingFile';
 import { importFixture, importText } from '../../tests/support/imports';
 import { findFileId, getAllFeatures, RESERVE_KML } from '../../tests/support/kml';
 import { createTestServices } from '../../tests/support/services';
 import { findWaypoint } from '../../tests/support/waypoints';
+import { toIncomingFile } from './incomingFile';
 
 describe('stored files', () => {
   let services;

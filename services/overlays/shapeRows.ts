@@ -1,13 +1,13 @@
 import type { LineString, Polygon, Position } from 'geojson';
 import simplify from 'simplify-js';
 
-import { getPositionBounds, type LonLat, splitLine } from './positionBounds';
 import { DETAIL_MIN_ZOOMS, LINE_PART_POSITION_COUNT } from '../../config/overlays';
 import type { OverlayShape } from '../../database/schema/overlays';
 import type { BoundingBox } from '../../types/geo';
 import type { ShapeGeometry } from '../../types/overlay';
 import { toRadians } from '../../utils/geodesy';
 import { yieldToEventLoop } from '../import/eventLoop';
+import { getPositionBounds, type LonLat, splitLine } from './positionBounds';
 
 export type ShapeRow = BoundingBox & Pick<OverlayShape, 'type' | 'minDetail' | 'maxDetail' | 'geometry'>;
 

@@ -1,13 +1,13 @@
 import { and, between, desc, eq, gte, inArray, lte, or, type SQL, sql } from 'drizzle-orm';
 import type { FeatureCollection } from 'geojson';
 
-import { getPixelDegrees } from './shapeRows';
 import { DETAIL_MIN_ZOOMS, MAX_VIEWPORT_SHAPE_COUNT, POINT_CELL_PIXELS } from '../../config/overlays';
 import type { Database } from '../../database/connection';
 import { importFiles } from '../../database/schema/files';
 import { overlays, overlayShapes as shapes, overlayStyles } from '../../database/schema/overlays';
 import type { BoundingBox } from '../../types/geo';
 import type { ShapeGeometry, ShapeStyle } from '../../types/overlay';
+import { getPixelDegrees } from './shapeRows';
 
 export type OverlayFeatures = FeatureCollection<ShapeGeometry, ShapeStyle>;
 

@@ -2,9 +2,9 @@ import { Buffer } from 'buffer';
 
 import { HTTPParser } from 'http-parser-js';
 
-import { ApiError } from './apiError';
 import { MAX_REQUEST_BYTES, REQUEST_TIMEOUT_MS } from '../../config/remoteApi';
 import type { TcpSocket } from '../../platform/tcpServer';
+import { ApiError } from './apiError';
 
 export interface HttpRequest {
   method: string;

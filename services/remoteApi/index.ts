@@ -1,8 +1,8 @@
 import type { ServiceContext } from '../ServiceContext';
+import { readSettings } from '../settings/settingsService';
 import { createAccessTokenStore } from './accessToken';
 import { createRequestHandler } from './requestHandler';
 import { createServerController, type ServerState } from './serverController';
-import { readSettings } from '../settings/settingsService';
 
 export interface RemoteApiStatus {
   state: ServerState;

@@ -1,8 +1,5 @@
 import { desc } from 'drizzle-orm';
 
-import { ApiError } from './apiError';
-import { parseCodes } from './parameters';
-import { toDetailsJson, toListingLogJson, toOwnLogJson, toWaypointJson } from './waypointJson';
 import { MAX_LISTING_LOGS_PER_WAYPOINT, MAX_WAYPOINTS_PER_RESPONSE } from '../../config/remoteApi';
 import type { Database } from '../../database/connection';
 import { logs } from '../../database/schema/logs';
@@ -15,6 +12,9 @@ import {
 } from '../export/waypointRecords';
 import type { ServiceContext } from '../ServiceContext';
 import { isInIdSet } from '../waypoints/conditions';
+import { ApiError } from './apiError';
+import { parseCodes } from './parameters';
+import { toDetailsJson, toListingLogJson, toOwnLogJson, toWaypointJson } from './waypointJson';
 
 /** Returns the matches in the order of codes. A code matches as written and in upper case. */
 async function findRecords(database: Database, codes: string[]): Promise<WaypointRecord[]> {

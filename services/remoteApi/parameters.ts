@@ -1,6 +1,5 @@
 import { z } from 'zod';
 
-import { ApiError } from './apiError';
 import {
   DEFAULT_PAGE_SIZE,
   MAX_ATTRIBUTE_KEY_COUNT,
@@ -8,6 +7,7 @@ import {
   MAX_WAYPOINTS_PER_RESPONSE,
 } from '../../config/remoteApi';
 import { filterSchema, WAYPOINT_SORTS } from '../../types/filter';
+import { ApiError } from './apiError';
 
 const commaSeparated = z.string().transform((text) =>
   text

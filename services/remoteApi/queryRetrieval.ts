@@ -2,12 +2,12 @@ import { Buffer } from 'buffer';
 
 import { getDistanceM } from '../../utils/geodesy';
 import type { ServiceContext } from '../ServiceContext';
-import { ApiError } from './apiError';
-import { parseQueryRetrievalParameters } from './parameters';
-import { toWaypointJson } from './waypointJson';
 import { InvalidCursorError } from '../waypoints/cursor';
 import { getDisplayCoordinates } from '../waypoints/derivedColumns';
 import { getWaypointPage } from '../waypoints/waypointPage';
+import { ApiError } from './apiError';
+import { parseQueryRetrievalParameters } from './parameters';
+import { toWaypointJson } from './waypointJson';
 
 export async function retrieveQuery(context: ServiceContext, query: URLSearchParams): Promise<object> {
   const { filter, bbox, origin, sort, reverse, limit, cursor } = parseQueryRetrievalParameters(query);

@@ -2,6 +2,7 @@ import { t } from '../../locales/i18n';
 import { REMOTE_API_CALLS, type RemoteApiCall } from '../../types/settings';
 import { reportError, UserFacingError } from '../errors';
 import type { ServiceContext } from '../ServiceContext';
+import { readSettings } from '../settings/settingsService';
 import { type AccessTokenStore, hasBearerToken } from './accessToken';
 import { ApiError } from './apiError';
 import type { HttpRequest } from './httpRequest';
@@ -9,7 +10,6 @@ import { formatStatus } from './httpResponse';
 import type { RequestHandler } from './httpServer';
 import { loadWaypointsByCode } from './loadWaypointsByCode';
 import { retrieveQuery } from './queryRetrieval';
-import { readSettings } from '../settings/settingsService';
 
 type CallHandler = (context: ServiceContext, query: URLSearchParams) => Promise<object>;
 

@@ -2,8 +2,8 @@ import { Mutex } from 'async-mutex';
 
 import { reportError } from '../errors';
 import type { ServiceContext, StopCallback } from '../ServiceContext';
-import { type HttpServer, type RequestHandler, startHttpServer } from './httpServer';
 import { readSettings } from '../settings/settingsService';
+import { type HttpServer, type RequestHandler, startHttpServer } from './httpServer';
 
 export type ServerState = 'stopped' | 'listening' | 'portInUse' | 'failed';
 

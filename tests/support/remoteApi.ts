@@ -1,8 +1,8 @@
 import { once } from 'node:events';
 import net from 'node:net';
 
-import { addCleanup } from './services';
 import { findFreePort } from '../../dev/node/nodeTcpServer';
+import { addCleanup } from './services';
 
 /** Switches the remote API on, on a free loopback port. */
 export async function enableRemoteApi(services) {

@@ -1,6 +1,6 @@
-import type { PositionMatcher } from './polygonMatcher';
 import { yieldToEventLoop } from '../../import/eventLoop';
 import type { ServiceContext } from '../../ServiceContext';
+import type { PositionMatcher } from './polygonMatcher';
 
 const BATCH_ROW_COUNT = 2000;
 const ROWS_PER_YIELD = 25;
