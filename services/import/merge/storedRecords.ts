@@ -38,6 +38,9 @@ export interface Draft extends WaypointRecord {
 }
 
 async function loadDrafts(database: Database, condition: SQL | undefined): Promise<Draft[]> {
+  // A first import matches nothing, and building the wide query costs far more than this one.
+  const matches = await database.select({ id: waypoints.id }).from(waypoints).where(condition).limit(1);
+  if (matches.length === 0) return [];
   const records = await database
     .select({ row: getTableColumns(waypoints), details: getTableColumns(waypointDetails) })
     .from(waypoints)
