@@ -1,3 +1,4 @@
+import { MAX_CACHED_STATEMENT_COUNT } from '../../database/statementCache';
 import { createExpoSqlDriver } from './sqlDriver';
 
 jest.mock('expo-sqlite', () => ({}));
@@ -19,4 +20,50 @@ test('a statement that fails is finalized', async () => {
   await expect(driver.execute('INSERT')).rejects.toThrow('constraint failed');
 
   expect(statement.finalizeAsync).toHaveBeenCalledTimes(1);
+});
+
+function createRecordingDriver() {
+  const statements = [];
+  async function prepareAsync() {
+    const statement = {
+      executeForRawResultAsync: async () => ({ getAllAsync: async () => [] }),
+      finalizeAsync: jest.fn(),
+    };
+    statements.push(statement);
+    return statement;
+  }
+  return {
+    driver: createExpoSqlDriver({ prepareAsync, closeAsync: jest.fn() }),
+    getFinalizeCounts: () => statements.map(({ finalizeAsync }) => finalizeAsync.mock.calls.length),
+  };
+}
+
+test('a repeated statement is prepared once, and finalized on close', async () => {
+  const { driver, getFinalizeCounts } = createRecordingDriver();
+
+  await driver.execute('SELECT ?', [1]);
+  await driver.execute('SELECT ?', [2]);
+  expect(getFinalizeCounts()).toEqual([0]);
+
+  await driver.close();
+  expect(getFinalizeCounts()).toEqual([1]);
+});
+
+test('concurrent executions do not share a statement', async () => {
+  const { driver, getFinalizeCounts } = createRecordingDriver();
+  await driver.execute('SELECT 1');
+
+  await Promise.all([driver.execute('SELECT 1'), driver.execute('SELECT 1')]);
+
+  expect(getFinalizeCounts()).toEqual([0, 1]);
+});
+
+test('a full cache finalizes the least recently used statement', async () => {
+  const { driver, getFinalizeCounts } = createRecordingDriver();
+  for (let index = 0; index < MAX_CACHED_STATEMENT_COUNT; index++) await driver.execute(`SELECT ${index}`);
+
+  await driver.execute('SELECT 0');
+  await driver.execute('SELECT NULL');
+
+  expect(getFinalizeCounts().slice(0, 3)).toEqual([0, 1, 0]);
 });

@@ -1,21 +1,30 @@
-import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { openDatabaseAsync, type SQLiteDatabase, type SQLiteStatement } from 'expo-sqlite';
 
 import { DATABASE_FILE_NAME } from '../../config/storage';
+import { createStatementCache } from '../../database/statementCache';
 import type { SqlDriver, SqlValue } from '../../types/sql';
 
 export function createExpoSqlDriver(connection: SQLiteDatabase): SqlDriver {
+  const cache = createStatementCache<SQLiteStatement>();
   return {
     async execute(sql, parameters = []) {
-      const statement = await connection.prepareAsync(sql);
+      const statement = cache.acquire(sql) ?? (await connection.prepareAsync(sql));
+      // A statement that fails is not cached.
+      let discardedStatement: SQLiteStatement | undefined = statement;
       try {
         const result = await statement.executeForRawResultAsync<Record<string, SqlValue>>(parameters);
-        return await result.getAllAsync();
+        const rows = await result.getAllAsync();
+        discardedStatement = cache.release(sql, statement);
+        return rows;
       } finally {
-        await statement.finalizeAsync();
+        await discardedStatement?.finalizeAsync();
       }
     },
     executeScript: (sql) => connection.execAsync(sql),
-    close: () => connection.closeAsync(),
+    async close() {
+      await Promise.all(cache.drain().map((statement) => statement.finalizeAsync()));
+      await connection.closeAsync();
+    },
   };
 }
 

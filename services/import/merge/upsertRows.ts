@@ -28,10 +28,13 @@ export async function upsertRows<Table extends SQLiteTable>(
   const head = `INSERT INTO "${getTableName(table)}" (${keys.map(quoteKey).join()}) VALUES `;
   const tail = ` ON CONFLICT (${conflictKeys.map(quoteKey).join()}) DO UPDATE SET ${assignments.join()}`;
   const placeholders = `(${keys.map(() => '?').join()})`;
-  const rowsPerStatement = Math.floor(MAX_PARAMETER_COUNT / keys.length);
+  const maxRowCount = Math.floor(MAX_PARAMETER_COUNT / keys.length);
 
-  for (let start = 0; start < rows.length; start += rowsPerStatement) {
-    const statementRows: readonly Record<string, unknown>[] = rows.slice(start, start + rowsPerStatement);
+  for (let start = 0; start < rows.length;) {
+    // Powers of two keep the number of distinct statements small enough for the driver's cache.
+    const rowCount = 2 ** Math.floor(Math.log2(Math.min(maxRowCount, rows.length - start)));
+    const statementRows: readonly Record<string, unknown>[] = rows.slice(start, start + rowCount);
+    start += rowCount;
     const parameters: unknown[] = [];
     for (const row of statementRows) {
       for (const key of keys) {
@@ -41,7 +44,7 @@ export async function upsertRows<Table extends SQLiteTable>(
       }
     }
     await driver.execute(
-      head + statementRows.map(() => placeholders).join() + tail,
+      head + `${placeholders},`.repeat(rowCount - 1) + placeholders + tail,
       parameters as SqlValue[],
     );
     await yieldToEventLoop();
