@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 
 /** While isActive, Android's back button calls onBack instead of leaving the screen. */
 export function useBackButton(isActive: boolean, onBack: () => void): void {
@@ -9,7 +9,7 @@ export function useBackButton(isActive: boolean, onBack: () => void): void {
   });
 
   useEffect(() => {
-    if (!isActive) return;
+    if (!isActive || Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBack());
     return () => subscription.remove();
   }, [isActive]);

@@ -70,23 +70,19 @@ async function insertWaypointRows(database: Database): Promise<void> {
       { waypointId: 'cache', description: 'Count the windows.', hint: 'Low', note: 'Twelve windows' },
       { waypointId: 'final' },
     ]);
-  await database
-    .insert(listingLogs)
-    .values({
-      waypointId: 'cache',
-      type: 'note',
-      rawType: 'Publish Listing',
-      date: '2026-04-01',
-      author: 'Reviewer',
-      text: 'Published',
-    });
-  await database
-    .insert(waypointFormulas)
-    .values({
-      waypointId: 'final',
-      formula: 'N 52° 22.A00 E 004° 53.B00',
-      evaluatedValues: '{"B":"4","A":"2"}',
-    });
+  await database.insert(listingLogs).values({
+    waypointId: 'cache',
+    type: 'note',
+    rawType: 'Publish Listing',
+    date: '2026-04-01',
+    author: 'Reviewer',
+    text: 'Published',
+  });
+  await database.insert(waypointFormulas).values({
+    waypointId: 'final',
+    formula: 'N 52° 22.A00 E 004° 53.B00',
+    evaluatedValues: '{"B":"4","A":"2"}',
+  });
   await database.insert(cacheVariables).values({ waypointId: 'cache', name: 'A', value: '2' });
   await database.insert(target).values({ id: 1, waypointId: 'final' });
 }
@@ -102,35 +98,31 @@ async function insertListRows(database: Database): Promise<void> {
 
 async function insertLogRows(database: Database): Promise<void> {
   const fields = { utcOffsetMinutes: 120, favourite: false, password: '' };
-  await database
-    .insert(logs)
-    .values({
-      ...fields,
-      id: 'log',
-      waypointId: 'cache',
-      type: 'found',
-      date: DATE,
-      text: 'Thanks',
-      status: 'local',
-    });
+  await database.insert(logs).values({
+    ...fields,
+    id: 'log',
+    waypointId: 'cache',
+    type: 'found',
+    date: DATE,
+    text: 'Thanks',
+    status: 'local',
+  });
   await database.insert(unsavedLogForms).values({
     key: 'cache',
     waypointId: 'cache',
     formValues: { ...fields, type: 'note', timestamp: DATE.getTime(), text: 'Unfinished' },
   });
   await database.insert(logTemplates).values({ id: 'rain', name: 'Rain', text: 'Found in the rain.' });
-  await database
-    .insert(sources)
-    .values({
-      id: 'gcLive',
-      kind: 'gcLive',
-      order: 0,
-      status: 'notConnected',
-      isAvailable: true,
-      supportsLiveImport: true,
-      supportsLiveLogging: true,
-      connectMethod: 'oauth',
-    });
+  await database.insert(sources).values({
+    id: 'gcLive',
+    kind: 'gcLive',
+    order: 0,
+    status: 'notConnected',
+    isAvailable: true,
+    supportsLiveImport: true,
+    supportsLiveLogging: true,
+    connectMethod: 'oauth',
+  });
 }
 
 async function insertImportRows(database: Database): Promise<void> {
@@ -141,37 +133,31 @@ async function insertImportRows(database: Database): Promise<void> {
     .insert(jobRecords)
     .values({ jobId: 'job', kind: 'new', waypointId: 'cache', label: 'GC1AAAA' });
   await database.insert(importedCaches).values({ waypointId: 'cache', fileName: 'caches.gpx', jobId: 'job' });
-  await database
-    .insert(importFiles)
-    .values({
-      id: 'park',
-      name: 'park.kml',
-      kind: 'kml',
-      path: OVERLAY_PATH,
-      bytes: FIXTURE_KML.length,
-      enabled: true,
-      importedAt: DATE,
-    });
+  await database.insert(importFiles).values({
+    id: 'park',
+    name: 'park.kml',
+    kind: 'kml',
+    path: OVERLAY_PATH,
+    bytes: FIXTURE_KML.length,
+    enabled: true,
+    importedAt: DATE,
+  });
   const bounds = { south: 52.37, north: 52.37, west: 4.89, east: 4.89 };
   await database.insert(overlays).values({ id: 'overlay', fileId: 'park', pointCount: 1, bounds });
-  await database
-    .insert(overlayShapes)
-    .values({
-      ...bounds,
-      overlayId: 'overlay',
-      type: 'Point',
-      minDetail: 0,
-      maxDetail: 0,
-      styleIndex: 0,
-      geometry: { type: 'Point', coordinates: [4.89, 52.37] },
-    });
-  await database
-    .insert(overlayStyles)
-    .values({
-      overlayId: 'overlay',
-      styleIndex: 0,
-      style: { strokeColor: 'rgba(0,0,0,1)', strokeWidth: 2, fillColor: 'rgba(0,0,0,0.2)' },
-    });
+  await database.insert(overlayShapes).values({
+    ...bounds,
+    overlayId: 'overlay',
+    type: 'Point',
+    minDetail: 0,
+    maxDetail: 0,
+    styleIndex: 0,
+    geometry: { type: 'Point', coordinates: [4.89, 52.37] },
+  });
+  await database.insert(overlayStyles).values({
+    overlayId: 'overlay',
+    styleIndex: 0,
+    style: { strokeColor: 'rgba(0,0,0,1)', strokeWidth: 2, fillColor: 'rgba(0,0,0,0.2)' },
+  });
 }
 
 /** Gives an empty install a row in every table. A test fails when a new table has none. */

@@ -1,3 +1,4 @@
+import { useDialogStore } from '../../contexts/dialogStore';
 import { showMessage } from '../../contexts/snackbarStore';
 import { t } from '../../locales/i18n';
 import type { Services } from '../../services/startServices';
@@ -56,8 +57,9 @@ export function useBulkActions(selection: WaypointSelection, onChanged: () => vo
     (services, action: (services: Services) => Promise<boolean>) => action(services),
     { onSuccess: (hasChanged) => hasChanged && onChanged() },
   );
+  const isAwaitingConfirmation = useDialogStore((state) => state.request !== null);
   return {
-    isRunning: isPending,
+    isRunning: isPending && !isAwaitingConfirmation,
     addToList: (list) => mutate((services) => addToList(services, selection, list)),
     removeFromList: (list) => mutate((services) => removeFromList(services, selection, list)),
     setPin: (pin) => mutate((services) => setPin(services, selection, pin)),

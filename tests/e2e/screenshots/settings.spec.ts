@@ -2,6 +2,7 @@ import { expect, test } from '@playwright/test';
 
 import { createDemoPocketQuery } from '../../../dev/demo/demoPocketQuery';
 import { capture } from '../support/capture';
+import { waitForMap } from '../support/map';
 import { findWaypointId, importText, openApp, openScreen, press } from '../support/preview';
 
 async function openCompass(page, parameters) {
@@ -69,3 +70,26 @@ for (const location of ['denied', 'noCompass']) {
     await capture(page, `compass-${location}`);
   });
 }
+
+test('compass after an error', async ({ page }) => {
+  await openApp(page);
+  await waitForMap(page);
+  await page.evaluate(() => {
+    window.findline.setDatabaseMode('failing');
+    window.findline.services.context.changes.publish('target');
+  });
+  await openScreen(page, 'Compass');
+  await capture(page, 'compass-error');
+});
+
+test('offline maps while loading and after an error', async ({ page }) => {
+  await openApp(page);
+  await page.evaluate(() => {
+    window.findline.platform.offlinePacks.listPacks = () =>
+      new Promise((_, reject) => (window.failListing = reject));
+  });
+  await openScreen(page, 'OfflineMaps');
+  await capture(page, 'settings-offline-maps-loading');
+  await page.evaluate(() => window.failListing(new Error('simulated TileStoreError')));
+  await capture(page, 'settings-offline-maps-error');
+});
