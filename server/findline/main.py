@@ -1,6 +1,6 @@
 import gc
 from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+from contextlib import aclosing, asynccontextmanager
 from datetime import UTC
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
@@ -17,8 +17,8 @@ from findline.error_handlers import ERROR_RESPONSES, add_error_handlers
 from findline.keyring import Keyring
 from findline.logging_config import configure_logging
 from findline.middleware import AccessLogMiddleware, BodyLimitMiddleware
+from findline.providers.http_client import HttpClient
 from findline.providers.registry import create_providers
-from findline.providers.transport import create_http_client
 from findline.settings import Settings
 from findline.sources import routes as source_routes
 
@@ -34,7 +34,7 @@ async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
     pool = DatabasePool(settings)
     scheduler = AsyncIOScheduler(timezone=UTC)
     scheduler.add_job(delete_expired_rows, "interval", [pool], minutes=CLEANUP_INTERVAL_MINUTES)
-    async with create_http_client() as http_client:
+    async with aclosing(HttpClient()) as http_client:
         providers = create_providers(settings, http_client)
         app.state.context = AppContext(settings, pool, Keyring(settings), providers)
         scheduler.start()

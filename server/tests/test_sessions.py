@@ -105,3 +105,12 @@ async def test_account_deleted_during_a_connection_gets_no_source(user, fakes, d
     database.connection.execute("DELETE FROM users")
 
     assert get_error(await completion) == (401, "sessionExpired")
+
+
+async def test_token_that_expires_after_its_first_use_is_refused(user, monkeypatch):
+    claims = jwt.decode(user.session["sessionToken"], options={"verify_signature": False})
+    assert (await user.send_request("GET", "/sources")).status_code == 200
+
+    monkeypatch.setattr("time.time", lambda: claims["exp"])
+
+    assert get_error(await user.send_request("GET", "/sources")) == (401, "sessionExpired")

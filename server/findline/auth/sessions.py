@@ -1,6 +1,8 @@
 """Session tokens: a signed JWT that is valid only while its row exists."""
 
+import time
 from datetime import timedelta
+from functools import lru_cache
 from typing import Annotated
 from uuid import UUID, uuid4
 
@@ -17,6 +19,7 @@ from findline.errors import ApiError, ErrorCode
 from findline.tables import SessionRow, UserRow
 
 ALGORITHM = "HS256"
+VERIFIED_TOKEN_CACHE_SIZE = 4096
 
 bearer_scheme = HTTPBearer(scheme_name="sessionToken", auto_error=False)
 
@@ -54,6 +57,13 @@ async def delete_user(context: AppContext, user_id: UUID) -> None:
         await database.execute(delete(UserRow).where(UserRow.id == user_id))
 
 
+@lru_cache(maxsize=VERIFIED_TOKEN_CACHE_SIZE)
+def verify_token(token: str, signing_key: str) -> tuple[UUID, int]:
+    """Returns the session id and the expiry in Unix seconds. A cached result can have expired."""
+    claims = jwt.decode(token, signing_key, [ALGORITHM], options={"require": ["exp", "jti"]})
+    return UUID(claims["jti"]), int(claims["exp"])
+
+
 async def decode_session_id(
     context: Context,
     bearer: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
@@ -62,15 +72,12 @@ async def decode_session_id(
     if bearer is None:
         raise ApiError(ErrorCode.SESSION_EXPIRED)
     try:
-        claims = jwt.decode(
-            bearer.credentials,
-            context.keyring.session_signing_key,
-            [ALGORITHM],
-            options={"require": ["exp", "jti"]},
-        )
+        session_id, expiry = verify_token(bearer.credentials, context.keyring.session_signing_key)
     except jwt.InvalidTokenError as error:
         raise ApiError(ErrorCode.SESSION_EXPIRED) from error
-    return UUID(claims["jti"])
+    if expiry <= time.time():
+        raise ApiError(ErrorCode.SESSION_EXPIRED)
+    return session_id
 
 
 SessionId = Annotated[UUID, Depends(decode_session_id)]

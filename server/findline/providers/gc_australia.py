@@ -7,6 +7,7 @@ from pydantic import TypeAdapter
 
 from findline.bounding_box import BoundingBox
 from findline.errors import ApiError, ErrorCode
+from findline.providers.http_client import HttpClient
 from findline.providers.log_matching import select_matching_ids
 from findline.providers.okapi import mapping, responses
 from findline.providers.okapi.responses import OkapiModel
@@ -74,7 +75,7 @@ def build_cookie_header(response: httpx2.Response) -> str:
 class GcAustraliaProvider:
     max_box_side_km: float | None = None
 
-    def __init__(self, settings: GcAustraliaSettings, http_client: httpx2.AsyncClient) -> None:
+    def __init__(self, settings: GcAustraliaSettings, http_client: HttpClient) -> None:
         self._settings = settings
         self._http_client = http_client
 

@@ -10,6 +10,7 @@ from pydantic import BaseModel, TypeAdapter
 
 from findline.bounding_box import BoundingBox
 from findline.errors import ApiError, ErrorCode
+from findline.providers.http_client import HttpClient
 from findline.providers.log_matching import select_matching_ids
 from findline.providers.okapi import mapping, responses
 from findline.providers.okapi.search import build_search_parameters, fetch_search_page
@@ -124,7 +125,7 @@ class OpenCachingProvider:
         self,
         site: OpenCachingSite,
         settings: OpenCachingSettings,
-        http_client: httpx2.AsyncClient,
+        http_client: HttpClient,
         callback_url: str,
     ) -> None:
         self._services_url = f"{settings.api_url or API_URL_BY_SITE[site]}/services"

@@ -1,7 +1,6 @@
-import httpx2
-
 from findline.providers.gc_australia import GcAustraliaProvider
 from findline.providers.gc_live.provider import GcLiveProvider
+from findline.providers.http_client import HttpClient
 from findline.providers.opencaching import OpenCachingProvider
 from findline.providers.protocol import Provider
 from findline.settings import Settings
@@ -13,7 +12,7 @@ def build_callback_url(settings: Settings, kind: SourceKind) -> str:
     return f"{settings.public_url}/sources/{kind}/callback"
 
 
-def create_providers(settings: Settings, client: httpx2.AsyncClient) -> dict[str, Provider]:
+def create_providers(settings: Settings, client: HttpClient) -> dict[str, Provider]:
     """Returns a provider for each service that has keys, by source id."""
     providers: dict[str, Provider] = {}
     if settings.gc_live:

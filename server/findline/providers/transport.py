@@ -4,31 +4,19 @@ import asyncio
 import json
 from collections.abc import AsyncIterator, Callable
 from contextlib import asynccontextmanager, suppress
-from http.cookiejar import CookieJar, DefaultCookiePolicy
 from typing import Any, TypeVar
 
 import httpx2
 import structlog
 
 from findline.errors import ApiError, ErrorCode
+from findline.providers.http_client import HttpClient
 
 logger = structlog.get_logger()
 
 Body = TypeVar("Body")
 
-# Longer than limit_upstream_time allows, because a token refresh outlives its request.
-SOCKET_TIMEOUT_SECONDS = 30
 DEFAULT_RETRY_AFTER_SECONDS = 60
-
-
-def create_http_client() -> httpx2.AsyncClient:
-    return httpx2.AsyncClient(
-        # All users share this client, so it must never store a cookie.
-        cookies=CookieJar(DefaultCookiePolicy(allowed_domains=[])),
-        headers={"User-Agent": "Findline"},
-        timeout=SOCKET_TIMEOUT_SECONDS,
-        limits=httpx2.Limits(max_connections=500, max_keepalive_connections=500),
-    )
 
 
 @asynccontextmanager
@@ -41,15 +29,15 @@ async def limit_upstream_time(timeout_seconds: float) -> AsyncIterator[None]:
         raise ApiError(ErrorCode.UPSTREAM_TIMEOUT) from error
 
 
-async def get_with_retry(client: httpx2.AsyncClient, url: str, **options: Any) -> httpx2.Response:
+async def get_with_retry(client: HttpClient, url: str, **options: Any) -> httpx2.Response:
     """Tries twice, because the service can close a pooled connection just as it is reused."""
     with suppress(httpx2.NetworkError, httpx2.RemoteProtocolError):
-        return await client.get(url, **options)
-    return await client.get(url, **options)
+        return await client.request("GET", url, **options)
+    return await client.request("GET", url, **options)
 
 
 async def send_request(
-    client: httpx2.AsyncClient, method: str, url: str, **options: Any
+    client: HttpClient, method: str, url: str, **options: Any
 ) -> httpx2.Response:
     """Returns a 2xx or 4xx response other than 429. Only a GET is repeated."""
     try:

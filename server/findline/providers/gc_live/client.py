@@ -11,6 +11,7 @@ from authlib.oauth2.rfc7636 import create_s256_code_challenge
 
 from findline.errors import ApiError, ErrorCode
 from findline.providers.gc_live.responses import ERROR, TOKEN
+from findline.providers.http_client import HttpClient
 from findline.providers.protocol import AuthorizationStart, Connection, Credentials
 from findline.providers.transport import (
     parse_body,
@@ -34,7 +35,7 @@ class GcLiveClient:
     this service's refusals for tokens."""
 
     def __init__(
-        self, settings: GcLiveSettings, http_client: httpx2.AsyncClient, callback_url: str
+        self, settings: GcLiveSettings, http_client: HttpClient, callback_url: str
     ) -> None:
         self._settings = settings
         self._http_client = http_client

@@ -79,6 +79,8 @@ LOG_TYPE_BY_ID = {
     WEBCAM_PHOTO_ID: LogType.FOUND,
     DID_NOT_FIND_ID: LogType.DID_NOT_FIND,
 }
+# In Python 3.11 each access to an enum member calls a descriptor, and a page has 500 logs.
+DEFAULT_LOG_TYPE = LogType.NOTE
 
 
 def map_position(coordinates: GcCoordinates | None) -> Position:
@@ -108,7 +110,7 @@ def map_child(waypoint: GcWaypoint, index: int, cache_code: str) -> CacheChild:
 def map_log(log: GcLog) -> CacheLog:
     return {
         "id": log.reference_code,
-        "type": LOG_TYPE_BY_ID.get(log.geocache_log_type.id, LogType.NOTE),
+        "type": LOG_TYPE_BY_ID.get(log.geocache_log_type.id, DEFAULT_LOG_TYPE),
         "rawType": log.geocache_log_type.name or "Other",
         "date": log.logged_date.date(),
         "author": log.owner.username if log.owner else None,
@@ -125,10 +127,11 @@ def map_cache(cache: GcCache) -> Cache:
     )
     cache_type, raw_type = map_type(cache)
 
-    attributes = children = logs = None
+    attributes: list[CacheAttribute] | None = None
+    children = logs = None
     if cache.attributes is not None:
         attributes = [
-            CacheAttribute(id=str(attribute.id), name=attribute.name, isOn=attribute.is_on)
+            {"id": str(attribute.id), "name": attribute.name, "isOn": attribute.is_on}
             for attribute in cache.attributes
         ]
     if cache.additional_waypoints is not None:

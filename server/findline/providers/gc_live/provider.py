@@ -14,6 +14,7 @@ from findline.providers.gc_live.mapping import (
     select_log_type_id,
 )
 from findline.providers.gc_live.responses import GcCache, GcUser
+from findline.providers.http_client import HttpClient
 from findline.providers.log_matching import select_matching_ids
 from findline.providers.protocol import (
     BATCH_SIZE,
@@ -47,7 +48,7 @@ class GcLiveProvider:
     max_box_side_km: float | None = 70
 
     def __init__(
-        self, settings: GcLiveSettings, http_client: httpx2.AsyncClient, callback_url: str
+        self, settings: GcLiveSettings, http_client: HttpClient, callback_url: str
     ) -> None:
         self._client = GcLiveClient(settings, http_client, callback_url)
 
