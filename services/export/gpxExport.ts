@@ -1,9 +1,6 @@
 import { inArray, isNotNull, min, or, sql } from 'drizzle-orm';
 import { strToU8 } from 'fflate';
 
-import { formatGpxHeader, formatGpxWaypoint, GPX_FOOTER } from './gpxFormat';
-import { writeFile } from './outputFiles';
-import { groupRows, readListingLogs, readWaypointRecords } from './waypointRecords';
 import { EXPORT_BATCH_SIZE } from '../../config/export';
 import type { Database } from '../../database/connection';
 import { waypoints } from '../../database/schema/waypoints';
@@ -12,6 +9,10 @@ import { yieldToEventLoop } from '../import/eventLoop';
 import type { ServiceContext } from '../ServiceContext';
 import { isInIdSet } from '../waypoints/conditions';
 import { buildSelectionCondition } from '../waypoints/selection';
+import { readIds } from '../waypoints/waypointRows';
+import { formatGpxHeader, formatGpxWaypoint, GPX_FOOTER } from './gpxFormat';
+import { writeFile } from './outputFiles';
+import { groupRows, readListingLogs, readWaypointRecords } from './waypointRecords';
 
 export interface GpxExportOptions {
   /** Receives 0..1. */
@@ -32,7 +33,7 @@ async function resolveSelection(
   const { database } = context;
   const condition = await buildSelectionCondition(context, selection);
   const selectedIds = database.select({ id: waypoints.id }).from(waypoints).where(condition);
-  const rows = await database
+  const idQuery = database
     .select({ id: waypoints.id })
     .from(waypoints)
     .where(or(inArray(waypoints.id, selectedIds), inArray(waypoints.parentId, selectedIds)))
@@ -47,14 +48,15 @@ async function resolveSelection(
     .from(waypoints)
     .where(condition)
     .get();
-  return { ids: rows.map(({ id }) => id), oldestListedAt: oldest?.listedAt ?? null };
+  return { ids: await readIds(idQuery), oldestListedAt: oldest?.listedAt ?? null };
 }
 
 async function formatBatch(database: Database, ids: string[]): Promise<string[]> {
   const records = await readWaypointRecords(database, isInIdSet(waypoints.id, ids));
   const logsByWaypoint = groupRows(await readListingLogs(database, ids), (log) => log.waypointId);
-  return records
-    .sort((first, second) => ids.indexOf(first.waypoint.id) - ids.indexOf(second.waypoint.id))
+  const recordsById = groupRows(records, (record) => record.waypoint.id);
+  return ids
+    .flatMap((id) => recordsById.get(id) ?? [])
     .map((record) => formatGpxWaypoint(record, logsByWaypoint.get(record.waypoint.id) ?? []));
 }
 

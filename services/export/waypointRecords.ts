@@ -9,7 +9,9 @@ import {
   waypointDetails,
 } from '../../database/schema/listings';
 import { type Waypoint, waypoints } from '../../database/schema/waypoints';
+import type { SqlValue } from '../../types/sql';
 import { isInIdSet } from '../waypoints/conditions';
+import { createRowMapper, waypointMapper } from '../waypoints/waypointRows';
 
 export interface WaypointRecord {
   waypoint: Waypoint;
@@ -19,20 +21,28 @@ export interface WaypointRecord {
 }
 
 const parents = alias(waypoints, 'parents');
+const detailsMapper = createRowMapper(waypointDetails);
+const logMapper = createRowMapper(listingLogs);
 
 /** Returns the waypoints that match condition, in the order in which they were stored. */
 export async function readWaypointRecords(database: Database, condition: SQL): Promise<WaypointRecord[]> {
-  return database
+  const rows = (await database
     .select({
-      waypoint: waypoints,
-      details: waypointDetails,
-      parentCode: sql<string | null>`coalesce(${parents.code}, ${waypoints.parentCode})`,
+      waypoint: waypointMapper.columns,
+      details: detailsMapper.columns,
+      parentCode: sql`coalesce(${parents.code}, ${waypoints.parentCode})`,
     })
     .from(waypoints)
     .innerJoin(waypointDetails, eq(waypointDetails.waypointId, waypoints.id))
     .leftJoin(parents, eq(parents.id, waypoints.parentId))
     .where(condition)
-    .orderBy(sql`${waypoints}.rowid`);
+    .orderBy(sql`${waypoints}.rowid`)
+    .values()) as SqlValue[][];
+  return rows.map((row) => ({
+    waypoint: waypointMapper.parseRow(row),
+    details: detailsMapper.parseRow(row, waypointMapper.columnCount),
+    parentCode: row.at(-1) as string | null,
+  }));
 }
 
 export function groupRows<Row>(rows: Row[], getKey: (row: Row) => string | null): Map<string | null, Row[]> {
@@ -57,9 +67,11 @@ export async function readListingLogs(
       select id, row_number() over (partition by waypoint_id order by date desc, id) as position
       from ${listingLogs} where ${isSelected}
     ) where position <= ${limit})`;
-  return database
-    .select()
+  const rows = (await database
+    .select({ columns: logMapper.columns })
     .from(listingLogs)
     .where(limit === undefined ? isSelected : inArray(listingLogs.id, newestIds))
-    .orderBy(desc(listingLogs.date), listingLogs.id);
+    .orderBy(desc(listingLogs.date), listingLogs.id)
+    .values()) as SqlValue[][];
+  return rows.map((row) => logMapper.parseRow(row));
 }

@@ -1,4 +1,4 @@
-import { eq, inArray, type SQL } from 'drizzle-orm';
+import { eq, inArray, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../../database/connection';
 import { listMemberships, userLists } from '../../database/schema/lists';
@@ -51,7 +51,8 @@ export function addMembers(
 
 export function removeMembersWhere(database: Database, listId: string, condition: SQL): Promise<string[]> {
   if (isFlagListId(listId)) return setFlag(database, listId, condition, false);
-  const matchingIds = database.select({ id: waypoints.id }).from(waypoints).where(condition);
+  // Storage order is close to id order, so SQLite appends to the set. Without a LIMIT it may drop the ORDER BY.
+  const matchingIds = sql`(select ${waypoints.id} from ${waypoints} where ${condition} order by rowid limit -1)`;
   return readIds(
     database
       .delete(listMemberships)

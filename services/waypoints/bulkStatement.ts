@@ -1,23 +1,30 @@
 import type { Query } from 'drizzle-orm';
 
 import { BULK_PAGE_CACHE_KB } from '../../config/waypointLimits';
-import type { SqlValue } from '../../types/sql';
+import type { SqlDriver, SqlValue } from '../../types/sql';
 import type { ServiceContext } from '../ServiceContext';
 
 /**
- * Runs a write that can touch every waypoint. It visits the indexes in random order, so with the usual page
- * cache it would write each of their pages to disk many times. It runs outside a transaction, because
- * there SQLite would keep a copy of every changed page in memory.
+ * Holds the connection for a write that can touch every waypoint. It visits the indexes in random order, so
+ * with the usual page cache it would write each of their pages to disk many times.
  */
-export function runBulkStatement(context: ServiceContext, statement: { toSQL(): Query }): Promise<void> {
-  const { sql, params } = statement.toSQL();
+export function withBulkPageCache(
+  context: ServiceContext,
+  callback: (driver: SqlDriver) => Promise<unknown>,
+): Promise<void> {
   return context.runExclusive(async (driver) => {
     const [cacheSizeRow] = await driver.execute('PRAGMA cache_size');
     await driver.executeScript(`PRAGMA cache_size = -${BULK_PAGE_CACHE_KB}`);
     try {
-      await driver.execute(sql, params as SqlValue[]);
+      await callback(driver);
     } finally {
       await driver.executeScript(`PRAGMA cache_size = ${cacheSizeRow?.[0]}`);
     }
   });
+}
+
+/** Runs outside a transaction, because there SQLite would keep a copy of every changed page in memory. */
+export function runBulkStatement(context: ServiceContext, statement: { toSQL(): Query }): Promise<void> {
+  const { sql, params } = statement.toSQL();
+  return withBulkPageCache(context, (driver) => driver.execute(sql, params as SqlValue[]));
 }

@@ -1,4 +1,4 @@
-import { eq, inArray, isNotNull, ne, not, type SQL, sql } from 'drizzle-orm';
+import { type Column, eq, inArray, isNotNull, ne, not, type SQL, sql } from 'drizzle-orm';
 
 import { cacheVariables, waypointFormulas } from '../../database/schema/formulas';
 import { waypointDetails } from '../../database/schema/listings';
@@ -6,10 +6,11 @@ import { logs, unsavedLogForms } from '../../database/schema/logs';
 import { waypoints } from '../../database/schema/waypoints';
 import type { WaypointSelection } from '../../types/filter';
 import type { ServiceContext } from '../ServiceContext';
-import { runBulkStatement } from './bulkStatement';
+import { withBulkPageCache } from './bulkStatement';
+import { deleteWithDependents } from './cascadeDeletion';
 import { isInIdSet, matchAll, matchAny } from './conditions';
 import { getDisplayName } from './derivedColumns';
-import { buildSelectionCondition, getSelectedIds } from './selection';
+import { getSelectedIds } from './selection';
 
 /** The user's data that an import cannot bring back, in the order that the confirmation names it. */
 export const LOSS_KINDS = [
@@ -35,6 +36,12 @@ export interface DeletionPreview {
 
 function sumRows(value: SQL): SQL<number> {
   return sql`total(${value})`;
+}
+
+/** A set of rowids is cheaper to build than a set of ids, and SQLite reads the table in its order. */
+function selectRowIds(column: Column, ids: string[]): SQL {
+  return sql`select ${waypoints}.rowid from json_each(${JSON.stringify(ids)}) as ids
+    cross join ${waypoints} on ${column} = ids.value`;
 }
 
 /** Returns null when the selection is empty. */
@@ -74,7 +81,9 @@ export async function previewDeletion(
       found: sumRows(eq(waypoints.found, true)),
     })
     .from(waypoints)
-    .where(matchAny(isSelected, isInIdSet(waypoints.parentId, waypointIds)))
+    .where(
+      sql`rowid in (${selectRowIds(waypoints.id, waypointIds)} union all ${selectRowIds(waypoints.parentId, waypointIds)})`,
+    )
     .get();
   if (!lossCounts || waypointIds.length === 0) return null;
 
@@ -83,9 +92,10 @@ export async function previewDeletion(
   return { waypointIds, name: onlyWaypoint ? getDisplayName(onlyWaypoint) : null, lossCounts };
 }
 
-/** Foreign keys cascade to children, details, logs, formulas, variables, memberships and the target. */
+/** Also deletes children, details, logs, formulas, variables, memberships and the target. */
 export async function deleteWaypoints(context: ServiceContext, selection: WaypointSelection): Promise<void> {
-  const condition = await buildSelectionCondition(context, selection);
-  await runBulkStatement(context, context.database.delete(waypoints).where(condition));
+  const waypointIds =
+    'waypointIds' in selection ? selection.waypointIds : await getSelectedIds(context, selection);
+  await withBulkPageCache(context, (driver) => deleteWithDependents(driver, waypointIds));
   context.changes.publish('waypoints', 'lists', 'logs', 'variables', 'target');
 }

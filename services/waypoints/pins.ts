@@ -1,4 +1,4 @@
-import { ne } from 'drizzle-orm';
+import { ne, sql } from 'drizzle-orm';
 
 import { waypoints } from '../../database/schema/waypoints';
 import type { WaypointSelection } from '../../types/filter';
@@ -6,7 +6,7 @@ import { type Pin, PINS } from '../../types/waypoint';
 import type { ServiceContext } from '../ServiceContext';
 import { runBulkStatement } from './bulkStatement';
 import { isInIdSet, matchAll } from './conditions';
-import { buildSelectionCondition } from './selection';
+import { buildSelectionCondition, readWaypointValues } from './selection';
 
 export type PinAssignment = [waypointId: string, pin: Pin];
 
@@ -27,11 +27,11 @@ export async function setPins(
   selection: WaypointSelection,
   pin: Pin,
 ): Promise<PinAssignment[]> {
-  const previousPins = (await context.database
-    .select({ id: waypoints.id, pin: waypoints.pin })
-    .from(waypoints)
-    .where(matchAll(ne(waypoints.pin, pin), await buildSelectionCondition(context, selection)))
-    .values()) as PinAssignment[];
+  const previousPins = await readWaypointValues<PinAssignment>(
+    context.database,
+    sql`json_array(${waypoints.id}, ${waypoints.pin})`,
+    matchAll(ne(waypoints.pin, pin), await buildSelectionCondition(context, selection)),
+  );
   await writePin(context, previousPins, pin);
   context.changes.publish('waypoints');
   return previousPins;

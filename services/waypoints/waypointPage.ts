@@ -12,7 +12,7 @@ import { decodeCursor, encodeCursor } from './cursor';
 import { buildFilterCondition } from './filterCondition';
 import { buildNameRange, searchDistanceRanges } from './indexRanges';
 import { buildSortValue, SORT_VALUE } from './sortValue';
-import { parseWaypoint, WAYPOINT_COLUMNS } from './waypointRows';
+import { waypointMapper } from './waypointRows';
 
 export interface PageOptions {
   /** By default nearest, A to Z, easiest, most favourites or newest first. Ties are in name order. */
@@ -47,7 +47,7 @@ async function readPage(database: Database, condition: SQL, options: PageOptions
   /** Reads one row more than limit, which shows whether another page follows. */
   function readRows(range: SQL | undefined, keys = allKeys): Promise<SqlValue[][]> {
     return database
-      .select({ columns: WAYPOINT_COLUMNS, sortValue })
+      .select({ columns: waypointMapper.columns, sortValue })
       .from(waypoints)
       .where(matchAll(range, condition, isAfterCursor))
       .orderBy(...keys.map((key) => (isReversed ? desc(key) : asc(key))))
@@ -70,7 +70,7 @@ async function readPage(database: Database, condition: SQL, options: PageOptions
   }
 
   const rows = (await readThroughIndex()) ?? (await readRows(undefined));
-  const pageWaypoints = rows.slice(0, limit).map(parseWaypoint);
+  const pageWaypoints = rows.slice(0, limit).map((row) => waypointMapper.parseRow(row));
   const last = pageWaypoints.at(-1);
   const lastSortValue = Number(rows[limit - 1]?.at(-1));
   return {

@@ -1,25 +1,42 @@
-import { getTableColumns, sql } from 'drizzle-orm';
+import { getTableColumns, getTableName, type SQL, sql, type Table } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 
-import { type Waypoint, waypoints } from '../../database/schema/waypoints';
+import { waypoints } from '../../database/schema/waypoints';
 import type { SqlValue } from '../../types/sql';
 
-// Drizzle inspects the class of a column for every value that it maps. Without a JIT, that takes
-// several times as long as the query of a page.
-
-const COLUMNS = Object.entries(getTableColumns(waypoints));
-
-/** Every column of waypoints, in the order that parseWaypoint expects. */
-export const WAYPOINT_COLUMNS = sql.raw(COLUMNS.map(([key]) => `"${toSnakeCase(key)}"`).join());
-
-export function parseWaypoint(values: SqlValue[]): Waypoint {
-  const waypoint: Record<string, unknown> = {};
-  COLUMNS.forEach((entry, index) => {
-    const value = values[index];
-    waypoint[entry[0]] = value === null ? null : entry[1].mapFromDriverValue(value);
-  });
-  return waypoint as Waypoint;
+export interface RowMapper<Row> {
+  /** Every column of the table, in the order that parseRow expects. */
+  columns: SQL;
+  columnCount: number;
+  /** offset is the index in values of the table's first column. */
+  parseRow(values: SqlValue[], offset?: number): Row;
 }
+
+/**
+ * Maps the result of a query's values(). Drizzle's own mapping inspects the class of a column for every
+ * value, which takes several times as long as the query without a JIT.
+ */
+export function createRowMapper<T extends Table>(table: T): RowMapper<T['$inferSelect']> {
+  const fields = Object.entries(getTableColumns(table)).map(([key, column], index) => ({
+    key,
+    column,
+    index,
+  }));
+  return {
+    columns: sql.raw(fields.map(({ key }) => `"${getTableName(table)}"."${toSnakeCase(key)}"`).join()),
+    columnCount: fields.length,
+    parseRow(values, offset = 0) {
+      const row: Record<string, unknown> = {};
+      for (const { key, column, index } of fields) {
+        const value = values[offset + index];
+        row[key] = value === null ? null : column.mapFromDriverValue(value);
+      }
+      return row as T['$inferSelect'];
+    },
+  };
+}
+
+export const waypointMapper = createRowMapper(waypoints);
 
 /** Runs a query whose only column is a waypoint id. */
 export async function readIds(query: { values(): Promise<unknown> }): Promise<string[]> {
