@@ -12,9 +12,14 @@ interface SnackbarState {
   message: SnackbarMessage | null;
   /** The points above the window's bottom edge that the top screen keeps free of messages. */
   reservedHeight: number;
+  reservedWidth: number;
 }
 
-export const useSnackbarStore = create<SnackbarState>(() => ({ message: null, reservedHeight: 0 }));
+export const useSnackbarStore = create<SnackbarState>(() => ({
+  message: null,
+  reservedHeight: 0,
+  reservedWidth: 0,
+}));
 
 let lastMessageId = 0;
 

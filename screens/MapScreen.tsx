@@ -31,7 +31,7 @@ import { useSelectionReveal } from '../hooks/map/useSelectionReveal';
 import { useStyleFallback } from '../hooks/map/useStyleFallback';
 import { useSnackbarInset } from '../hooks/useSnackbarInset';
 import type { MapViewHandle } from '../platform/map';
-import { createThemedStyles, spacing } from '../style/theme';
+import { createThemedStyles, sizes, spacing } from '../style/theme';
 import type { ScreenProps } from '../types/navigation';
 
 export function MapScreen({ route }: ScreenProps<'Map'>): ReactElement {
@@ -61,7 +61,8 @@ export function MapScreen({ route }: ScreenProps<'Map'>): ReactElement {
 
   const isUncovered = !search.isOpen && selectedWaypointId === null;
   const bottomInset = selectedWaypointId ? sheetHeight : cardsHeight;
-  useSnackbarInset(search.isOpen ? 0 : bottomInset);
+  // A message's Undo must not lie where the user expects the location button.
+  useSnackbarInset(search.isOpen ? 0 : bottomInset, isUncovered && hasMap ? sizes.mapButton + spacing.sm : 0);
   const openProviderSheet = (): void => setIsProviderSheetOpen(true);
 
   return (

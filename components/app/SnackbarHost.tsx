@@ -13,7 +13,7 @@ const DURATION_WITH_ACTION_MS = 8000;
 const FOOTER_HEIGHT = 84;
 
 export function SnackbarHost(): ReactElement | null {
-  const { message, reservedHeight } = useSnackbarStore();
+  const { message, reservedHeight, reservedWidth } = useSnackbarStore();
   const keyboardHeight = useKeyboardHeight();
   const { bottom } = useSafeAreaInsets();
   if (!message) return null;
@@ -28,7 +28,7 @@ export function SnackbarHost(): ReactElement | null {
         duration={action ? DURATION_WITH_ACTION_MS : DURATION_MS}
         action={action && { label: action.title, onPress: () => action.onPress() }}
         onDismiss={() => dismissMessage(id)}
-        style={[styles.snackbar, { marginBottom }]}
+        style={[styles.snackbar, { marginBottom, marginRight: spacing.lg + reservedWidth }]}
         testID="snackbar"
       >
         {text}
@@ -38,5 +38,5 @@ export function SnackbarHost(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  snackbar: { marginHorizontal: spacing.lg, borderRadius: radius.card },
+  snackbar: { marginLeft: spacing.lg, borderRadius: radius.card },
 });

@@ -54,7 +54,7 @@ export function SymbolToggle({
 }
 
 const useStyles = createThemedStyles(({ colours }) => ({
-  cell: { paddingBottom: spacing.xs, alignItems: 'center' },
+  cell: { paddingHorizontal: 2, paddingBottom: spacing.xs, alignItems: 'center' },
   ring: { padding: 2, borderRadius: radius.round, borderWidth: 2, borderColor: colours.surface },
   selectedRing: { borderColor: colours.action },
   tick: {

@@ -1,17 +1,17 @@
 import { Mutex } from 'async-mutex';
 import { format } from 'date-fns/format';
 
-import { type DataSummary, readDataSummary } from './dataSummary';
-import { restoreStagedBackup } from './restoreBackup';
-import { writeBackup } from './writeBackup';
 import { BACKUP_EXTENSION, BACKUP_TIME_KEY, STAGING_DIRECTORY } from '../../config/backup';
 import type { ExternalFile } from '../../platform/files';
 import { reportError } from '../errors';
 import { getExportPath } from '../export/outputFiles';
 import type { LogServices } from '../logs';
 import type { ServiceContext } from '../ServiceContext';
-import { type RestorePreview, stageBackup } from './stagedBackup';
 import { writeStoredValue } from '../settings/storedValues';
+import { type DataSummary, readDataSummary } from './dataSummary';
+import { restoreStagedBackup } from './restoreBackup';
+import { type RestorePreview, stageBackup } from './stagedBackup';
+import { writeBackup } from './writeBackup';
 
 export interface BackupService {
   getSummary(): Promise<DataSummary>;

@@ -1,14 +1,14 @@
-import { assignFilePaths } from './overlayFiles';
 import { STAGED_BACKUP_PATH, STAGING_DIRECTORY } from '../../config/backup';
 import { connectDatabase, type DatabaseConnection } from '../../database/connection';
 import type { ExternalFile } from '../../platform/files';
 import { createChanges } from '../changes';
 import { holdRestoredLogs } from '../logs/restoredLogs';
 import type { ServiceContext } from '../ServiceContext';
+import { createSettingsService } from '../settings/settingsService';
 import { countLostLogs, type DataSummary, readDataSummary } from './dataSummary';
+import { assignFilePaths } from './overlayFiles';
 import { createDamagedBackupError, validateContent, validateHeader } from './validateBackup';
 import { validateValues } from './validateValues';
-import { createSettingsService } from '../settings/settingsService';
 
 export interface RestorePreview {
   backup: DataSummary;

@@ -3,7 +3,6 @@ import { Buffer } from 'buffer';
 import { format } from 'date-fns/format';
 import { and, desc, eq, inArray, isNull, sql } from 'drizzle-orm';
 
-import { getExportPath, writeFile } from './outputFiles';
 import { type Log, logs } from '../../database/schema/logs';
 import { type Waypoint, waypoints } from '../../database/schema/waypoints';
 import { t } from '../../locales/i18n';
@@ -13,6 +12,7 @@ import { UserFacingError } from '../errors';
 import { mayBePosted } from '../logs/sendRules';
 import type { ServiceContext } from '../ServiceContext';
 import { isInIdSet } from '../waypoints/conditions';
+import { getExportPath, writeFile } from './outputFiles';
 
 type FieldNote = Pick<Log, 'type' | 'date' | 'text'> & Pick<Waypoint, 'code' | 'typeImage'>;
 

@@ -1,9 +1,9 @@
-import type { WaypointRecord } from './waypointRecords';
-import { formatParentElement, formatStartTag, formatTextElement } from './xmlElements';
 import type { ListingLog } from '../../database/schema/listings';
 import type { CacheSize, TypeImage } from '../../types/waypoint';
 import { getCacheType, getPointType } from '../import/rawTypes';
 import { getDisplayName } from '../waypoints/derivedColumns';
+import type { WaypointRecord } from './waypointRecords';
+import { formatParentElement, formatStartTag, formatTextElement } from './xmlElements';
 
 /** For a waypoint that has no raw type, such as one that the user created. */
 const TYPE_NAMES: Record<TypeImage, string> = {

@@ -1,9 +1,9 @@
 import { ATTRIBUTE_GROUPS } from '../../config/attributes';
 import { SOURCE_NAMES } from '../../config/sourceNames';
 import { t } from '../../locales/i18n';
-import type { SavedFilter } from './filterService';
 import { filterSchema, type WaypointFilter } from '../../types/filter';
 import type { NamedList } from '../../types/list';
+import type { SavedFilter } from './filterService';
 
 export interface FilterCriterion {
   field: Exclude<keyof WaypointFilter, 'search'>;
