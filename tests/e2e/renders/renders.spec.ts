@@ -6,7 +6,9 @@ import { moveMap, waitForMap } from '../support/map';
 import { openApp, openScreen, press } from '../support/preview';
 import { addRenderCounter, countRenders } from './renderCounter';
 
-const CACHE_COUNT = Number(process.env.CACHE_COUNT ?? 100_000);
+const CACHE_COUNT = 100_000;
+/** A browser refuses to store one file with all the caches. */
+const CACHES_PER_FILE = 10_000;
 const IMPORTED_CACHE_COUNT = 1000;
 const SETTLE_DURATION_MS = 2000;
 const COMPONENT_NAMES = ['MapScreen', 'WaypointSources', 'WaypointsScreen', 'WaypointRow', 'RowDistance'];
@@ -14,15 +16,24 @@ const COMPONENT_NAMES = ['MapScreen', 'WaypointSources', 'WaypointsScreen', 'Way
 /** Imports generated caches through the services, so that the current screen stays on top. */
 async function importCaches(page, cacheCount, firstIndex) {
   const filePath = test.info().outputPath(`from-${firstIndex}.gpx`);
-  writeGpxFile(filePath, { cacheCount, firstIndex, seed: 7, listingLength: 'short', hasChildren: true });
+  writeGpxFile(filePath, {
+    cacheCount,
+    firstIndex,
+    seed: firstIndex + 1,
+    listingLength: 'short',
+    hasChildren: true,
+  });
   page.once('filechooser', (chooser) => chooser.setFiles(filePath));
-  await page.evaluate(async () => {
+  const result = await page.evaluate(async () => {
     const { services, platform } = window.findline;
     const [job] = await services.imports.importExternalFiles(
       await platform.files.pickFiles({ multiple: false }),
     );
     await job.finished;
+    for (const file of await services.files.list()) await services.files.delete(file.id);
+    return (await services.jobs.list()).find(({ id }) => id === job.id);
   });
+  expect(result).toMatchObject({ state: 'done', added: cacheCount });
 }
 
 function movePhone(page, northDegrees) {
@@ -38,8 +49,17 @@ async function dragMap(page) {
   await waitForMap(page);
 }
 
-test('prints the renders of a position update, a pan and an import', async ({ page }) => {
+test('prints the renders of a position update, a pan and an import', async ({
+  playwright,
+  launchOptions,
+}) => {
   test.setTimeout(1_200_000);
+  // The default context keeps its storage in memory, where a large database is too slow.
+  const context = await playwright.chromium.launchPersistentContext(
+    test.info().outputPath('profile'),
+    launchOptions,
+  );
+  const page = await context.newPage();
   const rows = {};
   async function measureRenders(name, action) {
     await page.waitForTimeout(SETTLE_DURATION_MS);
@@ -56,7 +76,12 @@ test('prints the renders of a position update, a pan and an import', async ({ pa
 
   await addRenderCounter(page);
   await openApp(page);
-  await importCaches(page, CACHE_COUNT, 0);
+  // The map runs no queries while another screen covers it.
+  await openScreen(page, 'About');
+  for (let firstIndex = 0; firstIndex < CACHE_COUNT; firstIndex += CACHES_PER_FILE) {
+    await importCaches(page, CACHES_PER_FILE, firstIndex);
+  }
+  await press(page, 'Back');
   await movePhone(page, 0);
   await moveMap(page, [DENSEST_POSITION.lon, DENSEST_POSITION.lat], 13);
 
@@ -71,4 +96,5 @@ test('prints the renders of a position update, a pan and an import', async ({ pa
   );
   await measureRenders('list, filter', () => press(page, 'Solved', 'checkbox'));
   console.table(rows);
+  await context.close();
 });
