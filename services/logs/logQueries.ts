@@ -8,6 +8,7 @@ import { type Waypoint, waypoints } from '../../database/schema/waypoints';
 import { t } from '../../locales/i18n';
 import { LOG_GROUP_STATUSES, type LogGroup, type LogStatus } from '../../types/log';
 import { UserFacingError } from '../errors';
+import { isInIdSet } from '../waypoints/conditions';
 
 /** The waypoint that a log belongs to, with what decides where the log goes. */
 export interface LogSubject {
@@ -42,7 +43,7 @@ export async function getLogSubject(database: Database, waypointId: string): Pro
 }
 
 export function matchLogIds(logIds: string[]): SQL {
-  return sql`${logs.id} IN (SELECT value FROM json_each(${JSON.stringify(logIds)}))`;
+  return isInIdSet(logs.id, logIds);
 }
 
 export function matchLogGroup(group: LogGroup): SQL {
