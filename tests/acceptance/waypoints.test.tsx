@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeLocation } from '../../dev/fakes/fakeLocation';
 import { EMPTY_FILTER } from '../../types/filter';
@@ -11,57 +11,14 @@ import {
   press,
   renderApp,
 } from '../support/app';
-import { findWaypoint, insertWaypoint } from '../support/waypoints';
-
-/** From the default position, Mill Pond is the nearest and Clock Cipher the farthest. */
-async function renderWithThreeCaches(platform = createAppAdapters()) {
-  const services = await renderApp(platform);
-  await act(async () => {
-    await insertWaypoint(services, { code: 'GC1AAAA', name: 'Mill Pond', lat: 52.371, recentLogs: 'DDF' });
-    await insertWaypoint(services, {
-      code: 'GC1BBBB',
-      name: 'Three Bridges',
-      lat: 52.38,
-      pin: 'green',
-      terrain: 5,
-    });
-    await insertWaypoint(services, {
-      code: 'GC1CCCC',
-      name: 'Clock Cipher',
-      owner: 'Müller',
-      correctedLat: 52.39,
-      correctedLon: 4.89,
-      details: { note: 'Count the bells' },
-    });
-  });
-  return services;
-}
-
-async function openThreeCaches(platform = createAppAdapters()) {
-  const services = await renderWithThreeCaches(platform);
-  await openScreen('Waypoints');
-  await screen.findByText(/^3 waypoints/);
-  return services;
-}
-
-/** FlashList recycles its cells, so their order in the tree is not their order on the screen. */
-async function expectRowNames(expectedNames) {
-  await waitFor(() => {
-    const names = screen.queryAllByText(/^(Mill Pond|Three Bridges|Clock Cipher)$/);
-    const getTop = (element) => element.props.style?.top ?? getTop(element.parent);
-    names.sort((first, second) => getTop(first) - getTop(second));
-    expect(names.map((name) => name.props.children)).toEqual(expectedNames);
-  });
-}
-
-async function selectRow(name) {
-  await act(async () => fireEvent(screen.getByText(name), 'longPress'));
-}
-
-async function getListIds(services, code) {
-  const { id } = await findWaypoint(services, code);
-  return (await services.lists.getListIdsByWaypoint([id]))[id] ?? [];
-}
+import { findWaypoint } from '../support/waypoints';
+import {
+  expectRowNames,
+  getListIds,
+  openThreeCaches,
+  renderWithThreeCaches,
+  selectRow,
+} from '../support/waypointScenarios';
 
 describe('Waypoints', () => {
   test('check 7: filter by pin = green shows 1 of 3 waypoints', async () => {
@@ -252,95 +209,5 @@ describe('Waypoints', () => {
     await press('Delete');
 
     await expectRowNames(['Three Bridges', 'Clock Cipher']);
-  });
-});
-
-describe('Lists', () => {
-  async function getListTitles() {
-    const titles = await screen.findAllByText(/^(Found|Highlighted|Ignored|In progress|Alps|Harz)$/);
-    return titles.map((title) => title.props.children);
-  }
-
-  async function openOwnLists() {
-    const services = await renderWithThreeCaches();
-    await act(async () => {
-      await services.lists.addMembers(await services.lists.create('Harz'), {
-        filter: { ...EMPTY_FILTER, pins: ['green'] },
-      });
-      await services.lists.create('Alps');
-    });
-    await openFromGlobalMenu('Lists');
-    await screen.findByText('Harz');
-    return services;
-  }
-
-  test('check 9: Found is the first entry of Lists', async () => {
-    await openOwnLists();
-
-    expect(await getListTitles()).toEqual(['Found', 'Highlighted', 'Ignored', 'In progress', 'Harz', 'Alps']);
-  });
-
-  test('a list opens with its members, whatever the shared filter is', async () => {
-    await openOwnLists();
-    await openScreen('Waypoints');
-    await press('Solved', 'checkbox');
-    await press('Back');
-
-    await press(/^Harz/);
-
-    await expectRowNames(['Three Bridges']);
-  });
-
-  test('Show on map makes the list the filter of the map', async () => {
-    await openOwnLists();
-
-    await press('Options for Harz');
-    await press('Show on map');
-
-    expect(await screen.findByRole('checkbox', { name: 'Harz', checked: true })).toBeVisible();
-  });
-
-  test('a new list with a taken name is refused beside the field', async () => {
-    await openOwnLists();
-
-    await press('New list');
-    await enterText('Name', 'harz');
-    await press('Create');
-
-    expect(screen.getByText('“harz” already exists. Choose another name.')).toBeOnTheScreen();
-  });
-
-  test('a list can be renamed', async () => {
-    await openOwnLists();
-
-    await press('Options for Alps');
-    await press('Rename list');
-    await enterText('Name', 'Dolomites');
-    await press('Rename');
-
-    expect(await screen.findByRole('button', { name: 'Options for Dolomites' })).toBeVisible();
-  });
-
-  test('own lists can be reordered', async () => {
-    await openOwnLists();
-
-    await press('More options');
-    await press('Reorder lists');
-    await press('Move Alps up');
-
-    await waitFor(async () => expect(await getListTitles()).toEqual(['Alps', 'Harz']));
-  });
-
-  test('deleting an opened list returns to Lists', async () => {
-    await openOwnLists();
-    await press(/^Harz/);
-    await screen.findByText('Three Bridges');
-
-    await press('More options');
-    await press('Delete list');
-    await press('Delete');
-
-    expect(await screen.findByText('My lists')).toBeVisible();
-    await waitFor(() => expect(screen.queryByText('Harz')).toBeNull());
   });
 });
