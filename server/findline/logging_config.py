@@ -24,12 +24,12 @@ def configure_logging(level: str) -> None:
             processor=structlog.processors.JSONRenderer(), foreign_pre_chain=shared_processors
         )
     )
-    logging.basicConfig(handlers=[handler], level=level, force=True)
+    # Below WARNING, libraries write whole URLs, headers or signatures.
+    logging.basicConfig(handlers=[handler], level=logging.WARNING, force=True)
+    for name in ("findline", "uvicorn.error"):
+        logging.getLogger(name).setLevel(level)
 
     for name in ("uvicorn", "uvicorn.access"):
         logging.getLogger(name).handlers.clear()
         logging.getLogger(name).propagate = True
-    # Below WARNING these loggers write whole URLs, headers or signatures.
-    for name in ("uvicorn.access", "httpx2", "httpcore2", "authlib"):
-        logging.getLogger(name).setLevel(logging.WARNING)
-    logging.getLogger("apscheduler").setLevel(logging.WARNING)
+    logging.getLogger("uvicorn.access").setLevel(logging.WARNING)

@@ -4,12 +4,13 @@ import json
 from datetime import date, datetime
 from zoneinfo import ZoneInfo
 
-import httpx2
 import msgspec
 import pytest
+from yarl import URL
 
 from findline.providers.gc_live import mapping as gc_live
 from findline.providers.gc_live.responses import decode_cache_list
+from findline.providers.http_client import UpstreamResponse
 from findline.providers.okapi import mapping as okapi
 from findline.providers.okapi.responses import CACHES_BY_CODE
 from findline.providers.opencaching import format_log_time
@@ -46,7 +47,7 @@ OKAPI_CACHE = {"code": "OP1", "name": "Old Mill", "location": "52.23|21.01", "ty
 
 
 def build_response(body):
-    return httpx2.Response(200, content=json.dumps(body))
+    return UpstreamResponse(200, URL(), {}, json.dumps(body).encode())
 
 
 def map_gc_live(*items):

@@ -2,12 +2,11 @@
 
 import re
 
-import httpx2
 from pydantic import TypeAdapter
 
 from findline.bounding_box import BoundingBox
 from findline.errors import ApiError, ErrorCode
-from findline.providers.http_client import HttpClient
+from findline.providers.http_client import HttpClient, UpstreamResponse
 from findline.providers.log_matching import select_matching_ids
 from findline.providers.okapi import mapping, responses
 from findline.providers.okapi.responses import OkapiModel
@@ -52,7 +51,7 @@ class GcaEnvelope(OkapiModel):
 ENVELOPE = TypeAdapter(GcaEnvelope)
 
 
-def get_refusal_message(response: httpx2.Response) -> str | None:
+def get_refusal_message(response: UpstreamResponse) -> str | None:
     """Returns None for a success. A refusal can arrive with HTTP 200."""
     envelope = parse_optional_body(response, ENVELOPE.validate_json) or GcaEnvelope()
     if envelope.error is not None:
@@ -66,9 +65,9 @@ def get_refusal_message(response: httpx2.Response) -> str | None:
     return None
 
 
-def build_cookie_header(response: httpx2.Response) -> str:
+def build_cookie_header(response: UpstreamResponse) -> str:
     """Keeps each value verbatim; a later cookie replaces an earlier one of the same name."""
-    pairs = [header.split(";")[0].strip() for header in response.headers.get_list("set-cookie")]
+    pairs = [header.split(";")[0].strip() for header in response.headers.getall("set-cookie", [])]
     return "; ".join({pair.partition("=")[0]: pair for pair in pairs}.values())
 
 
@@ -163,7 +162,7 @@ class GcAustraliaProvider:
         path: str,
         parameters: dict[str, str],
         refusal_code: ErrorCode = ErrorCode.UPSTREAM_REFUSED,
-    ) -> httpx2.Response:
+    ) -> UpstreamResponse:
         parameters = parameters | {"consumer_key": self._settings.consumer_key.get_secret_value()}
         response = await send_request(
             self._http_client,

@@ -1,52 +1,51 @@
 """The HTTP client that all the providers share."""
 
-import asyncio
-import ssl
-from http.cookiejar import CookieJar, DefaultCookiePolicy
+from dataclasses import dataclass, field
 from typing import Any
 
-import httpx2
+import aiohttp
+from multidict import CIMultiDictProxy
+from yarl import URL
 
 # Longer than limit_upstream_time allows, because a token refresh outlives its request.
-SOCKET_TIMEOUT_SECONDS = 30
-SHARD_COUNT = 50
-CONNECTIONS_PER_SHARD = 10
+REQUEST_TIMEOUT_SECONDS = 30
+MAX_CONNECTION_COUNT = 500
 
 
-def create_shard(ssl_context: ssl.SSLContext) -> httpx2.AsyncClient:
-    return httpx2.AsyncClient(
-        # All users share this client, so it must never store a cookie.
-        cookies=CookieJar(DefaultCookiePolicy(allowed_domains=[])),
-        headers={"User-Agent": "Findline"},
-        timeout=SOCKET_TIMEOUT_SECONDS,
-        limits=httpx2.Limits(max_connections=CONNECTIONS_PER_SHARD),
-        verify=ssl_context,
-    )
+@dataclass(frozen=True)
+class UpstreamResponse:
+    """A response whose body has been read. All but its status can hold a secret."""
+
+    status_code: int
+    url: URL = field(repr=False)
+    headers: CIMultiDictProxy[str] = field(repr=False)
+    content: bytes = field(repr=False)
+
+    @property
+    def is_success(self) -> bool:
+        return 200 <= self.status_code < 300
 
 
 class HttpClient:
-    """Distributes requests over SHARD_COUNT small connection pools.
+    """Uses aiohttp, which needs a fraction of httpx's CPU time for a request.
 
-    httpcore scans its whole pool and polls every idle socket twice a request, so with one large
-    pool the cost of a request grows with the number of connections.
+    aiohttp repeats a GET once when the service closes the connection, and never a POST.
     """
 
     def __init__(self) -> None:
-        ssl_context = httpx2.create_ssl_context()
-        self._shards = [create_shard(ssl_context) for _ in range(SHARD_COUNT)]
-        # One entry for each free connection. A stack, because the most recently used shard is the
-        # likeliest to have an open connection.
-        self._free_slots = [shard for shard in self._shards for _ in range(CONNECTIONS_PER_SHARD)]
-        self._semaphore = asyncio.Semaphore(len(self._free_slots))
+        self._session = aiohttp.ClientSession(
+            connector=aiohttp.TCPConnector(limit=MAX_CONNECTION_COUNT),
+            # All users share this client, so it must never store a cookie.
+            cookie_jar=aiohttp.DummyCookieJar(),
+            headers={"User-Agent": "Findline"},
+            timeout=aiohttp.ClientTimeout(total=REQUEST_TIMEOUT_SECONDS),
+        )
 
-    async def request(self, method: str, url: str, **options: Any) -> httpx2.Response:
-        async with self._semaphore:
-            shard = self._free_slots.pop()
-            try:
-                return await shard.request(method, url, **options)
-            finally:
-                self._free_slots.append(shard)
+    async def request(self, method: str, url: str | URL, **options: Any) -> UpstreamResponse:
+        """Follows no redirect, so that only configured hosts receive a user's credentials."""
+        async with self._session.request(method, url, allow_redirects=False, **options) as response:
+            content = await response.read()
+        return UpstreamResponse(response.status, response.url, response.headers, content)
 
     async def aclose(self) -> None:
-        for shard in self._shards:
-            await shard.aclose()
+        await self._session.close()

@@ -1,16 +1,16 @@
 """One Opencaching site, through OKAPI and OAuth 1.0a."""
 
 from datetime import UTC, datetime, time
-from urllib.parse import parse_qsl
+from urllib.parse import parse_qsl, urlencode
 from zoneinfo import ZoneInfo
 
-import httpx2
-from authlib.integrations.httpx_client import OAuth1Auth
+from authlib.oauth1 import ClientAuth
 from pydantic import BaseModel, TypeAdapter
+from yarl import URL
 
 from findline.bounding_box import BoundingBox
 from findline.errors import ApiError, ErrorCode
-from findline.providers.http_client import HttpClient
+from findline.providers.http_client import HttpClient, UpstreamResponse
 from findline.providers.log_matching import select_matching_ids
 from findline.providers.okapi import mapping, responses
 from findline.providers.okapi.search import build_search_parameters, fetch_search_page
@@ -56,6 +56,7 @@ CACHE_FIELDS = (
     "my_notes|attr_acodes|attrnames|alt_wpts|latest_logs"
 )
 CACHES_METHOD = "caches/geocaches"
+FORM_TYPE = "application/x-www-form-urlencoded"
 SIGN_AGAIN_REASONS = {"invalid_timestamp", "nonce_already_used"}
 
 
@@ -85,12 +86,12 @@ ACCOUNT = TypeAdapter(OkapiAccount)
 SUBMISSION = TypeAdapter(OkapiSubmission)
 
 
-def parse_error(response: httpx2.Response) -> OkapiError:
+def parse_error(response: UpstreamResponse) -> OkapiError:
     body = parse_optional_body(response, ERROR_BODY.validate_json)
     return body.error if body else OkapiError()
 
 
-def classify_refusal(response: httpx2.Response, refusal_code: ErrorCode) -> ApiError:
+def classify_refusal(response: UpstreamResponse, refusal_code: ErrorCode) -> ApiError:
     error = parse_error(response)
     if "invalid_token" in error.reason_stack:
         return ApiError(ErrorCode.SOURCE_REVOKED)
@@ -100,8 +101,8 @@ def classify_refusal(response: httpx2.Response, refusal_code: ErrorCode) -> ApiE
     return report_upstream_fault(response, f"refused with reason_stack {error.reason_stack}")
 
 
-def parse_token(response: httpx2.Response) -> Credentials:
-    values = dict(parse_qsl(response.text))
+def parse_token(response: UpstreamResponse) -> Credentials:
+    values = dict(parse_qsl(response.content.decode(errors="replace")))
     if "oauth_token" not in values or "oauth_token_secret" not in values:
         raise report_upstream_fault(response, "no token in the body")
     return {"token": values["oauth_token"], "token_secret": values["oauth_token_secret"]}
@@ -139,9 +140,8 @@ class OpenCachingProvider:
             "POST", "oauth/request_token", {"redirect_uri": self._callback_url}, {}
         )
         request_token = parse_token(response)
-        url = httpx2.URL(
-            f"{self._services_url}/oauth/authorize",
-            params={"oauth_token": request_token["token"], "interactivity": "confirm_user"},
+        url = URL(f"{self._services_url}/oauth/authorize").with_query(
+            oauth_token=request_token["token"], interactivity="confirm_user"
         )
         return AuthorizationStart(str(url), request_token["token"], request_token)
 
@@ -227,7 +227,7 @@ class OpenCachingProvider:
         oauth_values: Credentials,
         parameters: dict[str, str],
         refusal_code: ErrorCode = ErrorCode.UPSTREAM_REFUSED,
-    ) -> httpx2.Response:
+    ) -> UpstreamResponse:
         response = await self._send_signed(http_method, name, oauth_values, parameters)
         if not response.is_success and SIGN_AGAIN_REASONS & set(parse_error(response).reason_stack):
             response = await self._send_signed(http_method, name, oauth_values, parameters)
@@ -237,10 +237,16 @@ class OpenCachingProvider:
 
     async def _send_signed(
         self, http_method: str, name: str, oauth_values: Credentials, parameters: dict[str, str]
-    ) -> httpx2.Response:
-        """oauth_values holds OAuth1Auth's token, token_secret, verifier or redirect_uri."""
+    ) -> UpstreamResponse:
+        """oauth_values holds ClientAuth's token, token_secret, verifier or redirect_uri."""
         consumer_secret = self._settings.consumer_secret.get_secret_value()
-        auth = OAuth1Auth(self._settings.consumer_key, consumer_secret, **oauth_values)
-        options = {"params" if http_method == "GET" else "data": parameters}
-        url = f"{self._services_url}/{name}"
-        return await send_request(self._http_client, http_method, url, auth=auth, **options)
+        auth = ClientAuth(self._settings.consumer_key, consumer_secret, **oauth_values)
+        url, form = f"{self._services_url}/{name}", urlencode(parameters)
+        if http_method == "GET":
+            url, headers, body = auth.prepare("GET", f"{url}?{form}", {}, None)
+        else:
+            url, headers, body = auth.prepare("POST", url, {"Content-Type": FORM_TYPE}, form)
+        signed_url = URL(url, encoded=True)
+        return await send_request(
+            self._http_client, http_method, signed_url, headers=headers, data=body or None
+        )

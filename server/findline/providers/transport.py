@@ -6,11 +6,12 @@ from collections.abc import AsyncIterator, Callable
 from contextlib import asynccontextmanager, suppress
 from typing import Any, TypeVar
 
-import httpx2
+import aiohttp
 import structlog
+from yarl import URL
 
 from findline.errors import ApiError, ErrorCode
-from findline.providers.http_client import HttpClient
+from findline.providers.http_client import HttpClient, UpstreamResponse
 
 logger = structlog.get_logger()
 
@@ -29,26 +30,23 @@ async def limit_upstream_time(timeout_seconds: float) -> AsyncIterator[None]:
         raise ApiError(ErrorCode.UPSTREAM_TIMEOUT) from error
 
 
-async def get_with_retry(client: HttpClient, url: str, **options: Any) -> httpx2.Response:
-    """Tries twice, because the service can close a pooled connection just as it is reused."""
-    with suppress(httpx2.NetworkError, httpx2.RemoteProtocolError):
-        return await client.request("GET", url, **options)
-    return await client.request("GET", url, **options)
+def remove_query(url: str | URL) -> str:
+    """A query can hold a consumer key or a position, which the log must not."""
+    return str(URL(url).with_query(None))
 
 
 async def send_request(
-    client: HttpClient, method: str, url: str, **options: Any
-) -> httpx2.Response:
-    """Returns a 2xx or 4xx response other than 429. Only a GET is repeated."""
+    client: HttpClient, method: str, url: str | URL, **options: Any
+) -> UpstreamResponse:
+    """Returns a 2xx or 4xx response other than 408 and 429."""
     try:
-        if method == "GET":
-            response = await get_with_retry(client, url, **options)
-        else:
-            response = await client.request(method, url, **options)
-    except httpx2.TimeoutException as error:
+        response = await client.request(method, url, **options)
+    except TimeoutError as error:
         raise ApiError(ErrorCode.UPSTREAM_TIMEOUT) from error
-    except httpx2.HTTPError as error:
-        logger.warning("upstream_unreachable", url=url, error_type=type(error).__name__)
+    except aiohttp.ClientError as error:
+        logger.warning(
+            "upstream_unreachable", url=remove_query(url), error_type=type(error).__name__
+        )
         raise ApiError(ErrorCode.UPSTREAM_UNAVAILABLE) from error
 
     if response.status_code == 429:
@@ -57,19 +55,20 @@ async def send_request(
             "The service is getting too many requests. Try again shortly.",
             parse_retry_after(response),
         )
-    if not (response.is_success or response.is_client_error) or response.status_code == 408:
+    is_refusal = 400 <= response.status_code < 500 and response.status_code != 408
+    if not (response.is_success or is_refusal):
         raise report_upstream_fault(response, "unexpected status")
     return response
 
 
-def parse_retry_after(response: httpx2.Response) -> int:
+def parse_retry_after(response: UpstreamResponse) -> int:
     value = response.headers.get("x-rate-limit-reset") or response.headers.get("retry-after") or ""
     return max(1, int(value)) if value.isdecimal() else DEFAULT_RETRY_AFTER_SECONDS
 
 
-def report_upstream_fault(response: httpx2.Response, reason: str) -> ApiError:
+def report_upstream_fault(response: UpstreamResponse, reason: str) -> ApiError:
     """Logs a failure that the user cannot correct, and returns the error to raise."""
-    url = str(response.request.url.copy_with(query=None))
+    url = remove_query(response.url)
     logger.warning("upstream_fault", url=url, status=response.status_code, reason=reason)
     return ApiError(ErrorCode.UPSTREAM_UNAVAILABLE)
 
@@ -79,7 +78,7 @@ def replace_lone_surrogates(content: bytes) -> bytes:
     return json.dumps(json.loads(content), ensure_ascii=False).encode(errors="replace")
 
 
-def parse_body(response: httpx2.Response, decode: Callable[[bytes], Body]) -> Body:
+def parse_body(response: UpstreamResponse, decode: Callable[[bytes], Body]) -> Body:
     with suppress(ValueError):
         return decode(response.content)
     try:
@@ -89,7 +88,7 @@ def parse_body(response: httpx2.Response, decode: Callable[[bytes], Body]) -> Bo
         raise report_upstream_fault(response, "unreadable body") from None
 
 
-def parse_optional_body(response: httpx2.Response, decode: Callable[[bytes], Body]) -> Body | None:
+def parse_optional_body(response: UpstreamResponse, decode: Callable[[bytes], Body]) -> Body | None:
     try:
         return decode(response.content)
     except ValueError:

@@ -9,7 +9,7 @@ import secrets
 from datetime import timedelta
 from uuid import UUID
 
-import httpx2
+from authlib.common.urls import add_params_to_uri
 from cryptography.fernet import InvalidToken
 from sqlalchemy import delete, func, insert, select, update
 
@@ -115,7 +115,8 @@ async def record_callback(
                     completion_code_hash=context.keyring.compute_hash("completion", code),
                 )
             )
-    return str(httpx2.URL(row.return_url).copy_merge_params(outcome))
+    url: str = add_params_to_uri(row.return_url, outcome)
+    return url
 
 
 async def finish_oauth(

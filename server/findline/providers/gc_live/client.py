@@ -3,15 +3,13 @@
 import time
 from typing import Any
 
-import httpx2
 from authlib.common.security import generate_token
-from authlib.integrations.httpx_client import OAuth2ClientAuth
 from authlib.oauth2.rfc6749.parameters import prepare_grant_uri
 from authlib.oauth2.rfc7636 import create_s256_code_challenge
 
 from findline.errors import ApiError, ErrorCode
 from findline.providers.gc_live.responses import ERROR, TOKEN
-from findline.providers.http_client import HttpClient
+from findline.providers.http_client import HttpClient, UpstreamResponse
 from findline.providers.protocol import AuthorizationStart, Connection, Credentials
 from findline.providers.transport import (
     parse_body,
@@ -25,7 +23,7 @@ EXPIRY_LEEWAY_SECONDS = 60
 CODE_VERIFIER_LENGTH = 64
 
 
-def get_error_message(response: httpx2.Response) -> str | None:
+def get_error_message(response: UpstreamResponse) -> str | None:
     body = parse_optional_body(response, ERROR.decode)
     return (body.error_message or body.error) if body else None
 
@@ -40,9 +38,6 @@ class GcLiveClient:
         self._settings = settings
         self._http_client = http_client
         self._callback_url = callback_url
-        self._client_auth = OAuth2ClientAuth(
-            settings.client_id, settings.client_secret.get_secret_value(), "client_secret_post"
-        )
 
     def build_authorization(self) -> AuthorizationStart:
         state = generate_token()
@@ -68,7 +63,7 @@ class GcLiveClient:
 
     async def call_api(
         self, connection: Connection, method: str, path: str, **options: Any
-    ) -> httpx2.Response:
+    ) -> UpstreamResponse:
         """Refreshes an expired access token first, and once more after a 401."""
         if int(connection.credentials["expires_at"]) - EXPIRY_LEEWAY_SECONDS < time.time():
             await connection.refresh_credentials(self._refresh_tokens)
@@ -82,7 +77,7 @@ class GcLiveClient:
 
     async def send_with_token(
         self, credentials: Credentials, method: str, path: str, **options: Any
-    ) -> httpx2.Response:
+    ) -> UpstreamResponse:
         headers = {"Authorization": f"bearer {credentials['access_token']}"}
         url = self._settings.api_url + path
         return await send_request(self._http_client, method, url, headers=headers, **options)
@@ -94,13 +89,14 @@ class GcLiveClient:
 
     async def _request_tokens(self, form: dict[str, str]) -> Credentials | None:
         """Returns None when the service refuses the grant."""
-        response = await send_request(
-            self._http_client,
-            "POST",
-            self._settings.token_url,
+        client_fields = {
+            "client_id": self._settings.client_id,
+            "client_secret": self._settings.client_secret.get_secret_value(),
             # This service requires redirect_uri on a refresh too.
-            data=form | {"redirect_uri": self._callback_url},
-            auth=self._client_auth,
+            "redirect_uri": self._callback_url,
+        }
+        response = await send_request(
+            self._http_client, "POST", self._settings.token_url, data=form | client_fields
         )
         if not response.is_success:
             if get_error_message(response) == "invalid_grant":

@@ -1,8 +1,6 @@
 from typing import Any
 from uuid import uuid4
 
-import httpx2
-
 from findline.bounding_box import BoundingBox
 from findline.errors import ApiError, ErrorCode
 from findline.providers.gc_live import responses
@@ -14,7 +12,7 @@ from findline.providers.gc_live.mapping import (
     select_log_type_id,
 )
 from findline.providers.gc_live.responses import GcCache, GcUser
-from findline.providers.http_client import HttpClient
+from findline.providers.http_client import HttpClient, UpstreamResponse
 from findline.providers.log_matching import select_matching_ids
 from findline.providers.protocol import (
     BATCH_SIZE,
@@ -37,7 +35,7 @@ FULL_PARAMETERS = {"lite": "false", "fields": responses.FULL_FIELDS, "expand": "
 
 
 def raise_for_refusal(
-    response: httpx2.Response, code: ErrorCode = ErrorCode.UPSTREAM_REFUSED
+    response: UpstreamResponse, code: ErrorCode = ErrorCode.UPSTREAM_REFUSED
 ) -> None:
     if not response.is_success:
         raise ApiError(code, get_error_message(response))
@@ -136,7 +134,7 @@ class GcLiveProvider:
 
     async def _request_caches(
         self, connection: Connection, path: str, parameters: dict[str, Any]
-    ) -> httpx2.Response:
+    ) -> UpstreamResponse:
         """Asks for full caches for a premium member while that quota lasts, else for lite ones."""
         # A basic member's level is read each time, so that an upgrade needs no reconnection.
         is_premium = connection.credentials["tier"] == "premium"
@@ -169,5 +167,5 @@ class GcLiveProvider:
 
     async def _get_path(
         self, connection: Connection, path: str, parameters: dict[str, Any]
-    ) -> httpx2.Response:
+    ) -> UpstreamResponse:
         return await self._client.call_api(connection, "GET", path, params=parameters)
