@@ -1,9 +1,9 @@
 import { Mutex } from 'async-mutex';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
-import type { SqlDriver, SqlValue } from '../types/sql';
+import type { SqlBatch, SqlDriver, SqlValue } from '../types/sql';
 import { migrateDatabase } from './migrate';
-import { runInTransaction } from './transaction';
+import { commitStatements, runInTransaction } from './transaction';
 
 /** Drizzle's own transactions would let concurrent queries join them. Use runTransaction. */
 export type Database = Omit<SqliteRemoteDatabase, 'transaction' | 'batch'>;
@@ -14,11 +14,17 @@ export interface DatabaseConnection {
   runTransaction<T>(callback: (transaction: Database, driver: SqlDriver) => Promise<T>): Promise<T>;
   /** Holds the connection for statements that cannot run in a transaction, such as VACUUM and ATTACH. */
   runExclusive<T>(callback: (driver: SqlDriver) => Promise<T>): Promise<T>;
+  /** Holds the connection while buildBatch reads from reader, and then commits its statements as one transaction. */
+  runBatch<T>(buildBatch: (reader: Database) => Promise<SqlBatch<T>>): Promise<T>;
+  /** Resolves when all work but runBatch that is now queued has ended. Background work calls it to give way to screens. */
+  waitForQueries(): Promise<void>;
   closeDatabase(): Promise<void>;
 }
 
 const CONNECTION_PRAGMAS = [
   'PRAGMA journal_mode = WAL',
+  // A commit survives a power loss. It is the phone's default, and not that of every SQLite build.
+  'PRAGMA synchronous = FULL',
   'PRAGMA foreign_keys = ON',
   // Android gives SQLite no directory for temporary files.
   'PRAGMA temp_store = MEMORY',
@@ -53,12 +59,26 @@ export async function connectDatabase(driver: SqlDriver): Promise<DatabaseConnec
   }
 
   const mutex = new Mutex();
+  let lastQueryEnd = Promise.resolve();
+  function enqueue<T>(callback: () => Promise<T>): Promise<T> {
+    const result = mutex.runExclusive(callback);
+    lastQueryEnd = Promise.allSettled([result]).then(() => undefined);
+    return result;
+  }
+
   const transaction = createDatabase((sql, parameters) => driver.execute(sql, parameters));
   return {
-    database: createDatabase((sql, parameters) => mutex.runExclusive(() => driver.execute(sql, parameters))),
+    database: createDatabase((sql, parameters) => enqueue(() => driver.execute(sql, parameters))),
     runTransaction: (callback) =>
-      mutex.runExclusive(() => runInTransaction(driver, () => callback(transaction, driver))),
-    runExclusive: (callback) => mutex.runExclusive(() => callback(driver)),
+      enqueue(() => runInTransaction(driver, () => callback(transaction, driver))),
+    runExclusive: (callback) => enqueue(() => callback(driver)),
+    runBatch: (buildBatch) =>
+      mutex.runExclusive(async () => {
+        const { statements, result } = await buildBatch(transaction);
+        await commitStatements(driver, statements);
+        return result;
+      }),
+    waitForQueries: () => lastQueryEnd,
     closeDatabase: () => mutex.runExclusive(() => driver.close()),
   };
 }

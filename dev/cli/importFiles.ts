@@ -7,7 +7,7 @@ import { eq } from 'drizzle-orm';
 import { type Job, jobs } from '../../database/schema/jobs';
 import type { ServiceAdapters } from '../../platform/PlatformAdapters';
 import { type Services, startServices } from '../../services/startServices';
-import { createNodeAdapters } from '../node/createNodeAdapters';
+import { createThreadedAdapters } from '../node/createNodeAdapters';
 import { toExternalFile } from '../node/nodeFileStorage';
 
 export type JobSummary = Pick<Job, 'state' | 'added' | 'updated' | 'failed' | 'error'>;
@@ -15,7 +15,7 @@ export type JobSummary = Pick<Job, 'state' | 'added' | 'updated' | 'failed' | 'e
 /** Calls callback with services on a new storage directory, and deletes it afterwards. */
 export async function withTemporaryServices<T>(
   callback: (services: Services, storageDirectory: string) => Promise<T>,
-  createAdapters: (storageDirectory: string) => ServiceAdapters = createNodeAdapters,
+  createAdapters: (storageDirectory: string) => ServiceAdapters = createThreadedAdapters,
 ): Promise<T> {
   const storageDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'findline-'));
   try {

@@ -17,6 +17,7 @@ import { createNodeBackupStorage } from './nodeBackupStorage';
 import { createNodeFileStorage } from './nodeFileStorage';
 import { openNodeSqlDriver } from './nodeSqlDriver';
 import { createNodeTcpServer } from './nodeTcpServer';
+import { openWorkerSqlDriver } from './workerSqlDriver';
 
 /** The adapters of the tests, the command line and the benchmark. The result exposes each fake's controls. */
 export function createNodeAdapters(storageDirectory: string) {
@@ -36,4 +37,12 @@ export function createNodeAdapters(storageDirectory: string) {
     externalApps: createFakeExternalApps(),
     offlinePacks: createFakeOfflinePacks(),
   } satisfies ServiceAdapters;
+}
+
+/** As createNodeAdapters, with SQLite on its own thread. An import then parses while SQLite writes. */
+export function createThreadedAdapters(storageDirectory: string): ServiceAdapters {
+  return {
+    ...createNodeAdapters(storageDirectory),
+    openDatabase: async () => openWorkerSqlDriver(path.join(storageDirectory, DATABASE_FILE_NAME)),
+  };
 }

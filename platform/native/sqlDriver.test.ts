@@ -22,6 +22,18 @@ test('a statement that fails is finalized', async () => {
   expect(statement.finalizeAsync).toHaveBeenCalledTimes(1);
 });
 
+test('a batch runs in order, and stops at the first failure', async () => {
+  const executeAsync = jest.fn().mockResolvedValueOnce({}).mockRejectedValueOnce(new Error('disk is full'));
+  const driver = createExpoSqlDriver({
+    prepareAsync: async () => ({ executeAsync, finalizeAsync: jest.fn() }),
+  });
+  const statements = [1, 2, 3].map((value) => ({ sql: 'INSERT', parameters: [value] }));
+
+  await expect(driver.executeBatch(statements)).rejects.toThrow('disk is full');
+
+  expect(executeAsync.mock.calls).toEqual([[[1]], [[2]]]);
+});
+
 function createRecordingDriver() {
   const statements = [];
   async function prepareAsync() {

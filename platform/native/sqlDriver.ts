@@ -6,18 +6,32 @@ import type { SqlDriver, SqlValue } from '../../types/sql';
 
 export function createExpoSqlDriver(connection: SQLiteDatabase): SqlDriver {
   const cache = createStatementCache<SQLiteStatement>();
+
+  async function withStatement<T>(
+    sql: string,
+    callback: (statement: SQLiteStatement) => Promise<T>,
+  ): Promise<T> {
+    const statement = cache.acquire(sql) ?? (await connection.prepareAsync(sql));
+    // A statement that fails is not cached.
+    let discardedStatement: SQLiteStatement | undefined = statement;
+    try {
+      const result = await callback(statement);
+      discardedStatement = cache.release(sql, statement);
+      return result;
+    } finally {
+      await discardedStatement?.finalizeAsync();
+    }
+  }
+
   return {
-    async execute(sql, parameters = []) {
-      const statement = cache.acquire(sql) ?? (await connection.prepareAsync(sql));
-      // A statement that fails is not cached.
-      let discardedStatement: SQLiteStatement | undefined = statement;
-      try {
+    execute: (sql, parameters = []) =>
+      withStatement(sql, async (statement) => {
         const result = await statement.executeForRawResultAsync<Record<string, SqlValue>>(parameters);
-        const rows = await result.getAllAsync();
-        discardedStatement = cache.release(sql, statement);
-        return rows;
-      } finally {
-        await discardedStatement?.finalizeAsync();
+        return result.getAllAsync();
+      }),
+    async executeBatch(statements) {
+      for (const { sql, parameters } of statements) {
+        await withStatement(sql, (statement) => statement.executeAsync(parameters));
       }
     },
     executeScript: (sql) => connection.execAsync(sql),

@@ -1,7 +1,7 @@
 import { MAX_LISTED_FAILURE_COUNT } from '../../config/importLimits';
 import type { ImportedWaypoint } from '../../types/importedWaypoint';
 import type { RunningJob } from '../jobs/jobRunner';
-import { addMembers } from '../lists/memberships';
+import { buildAddMembersStatement } from '../lists/memberships';
 import type { ServiceContext } from '../ServiceContext';
 import { createBoundsTracker } from './bounds';
 import type { ChangeReport } from './changeReport';
@@ -10,8 +10,8 @@ import { mergeWaypoints } from './mergeWaypoints';
 
 /** A batch ends at BATCH_RECORD_COUNT or BATCH_BYTES. Screens' queries wait for its transaction, so it must stay short. */
 const BATCH_RECORD_COUNT = 250;
-/** Peak memory grows by about 20 times this size. */
-const BATCH_BYTES = 1.5 * 1024 * 1024;
+/** Two batches are in memory at a time. A larger size raises peak memory, and a smaller one adds commits. */
+const BATCH_BYTES = 1024 * 1024;
 /** Children may exceed both limits by this factor: a child can hold the original position of the cache before it. */
 const CHILD_LIMIT_FACTOR = 1.5;
 const PROGRESS_INTERVAL_MS = 250;
@@ -23,7 +23,7 @@ export interface BatchWriter {
   /** readByteCount covers all documents of the file. The parts between two flushes are of one document. */
   add(part: GpxPart, readByteCount: number): Promise<void>;
   flush(): Promise<void>;
-  /** Reports the final counts and publishes what is unpublished. */
+  /** Waits for the last write, reports the final counts and publishes what is unpublished. */
   finish(): Promise<void>;
 }
 
@@ -42,6 +42,8 @@ export function createBatchWriter(context: ServiceContext, options: BatchWriterO
   const childBoundsTracker = createBoundsTracker();
   const pendingWaypoints: ImportedWaypoint[] = [];
   const pendingFailures: FailedRecord[] = [];
+  let activeWrite = Promise.resolve();
+  let isWriting = false;
   let listedAt: Date | null = null;
   let byteCount = 0;
   let flushedByteCount = 0;
@@ -61,12 +63,15 @@ export function createBatchWriter(context: ServiceContext, options: BatchWriterO
     return Math.min(1, byteCount / Math.max(1, totalByteCount));
   }
 
-  async function storeWaypoints(waypoints: ImportedWaypoint[]): Promise<void> {
-    const result = await mergeWaypoints(context, waypoints, {
+  async function writeBatch(onWriteStart: () => void): Promise<void> {
+    const failures = pendingFailures.splice(0);
+    const result = await mergeWaypoints(context, pendingWaypoints.splice(0), {
       listedAt,
-      async onMerged(merged, transaction, driver) {
-        await report.addChanges(driver, merged);
-        if (listId !== undefined) await addMembers(transaction, listId, merged.waypointIds);
+      onWriteStart,
+      async buildExtraStatements(merged) {
+        const statements = await report.buildStatements(merged, failures);
+        if (listId === undefined) return statements;
+        return [...statements, buildAddMembersStatement(context.database, listId, merged.waypointIds)];
       },
     });
     counts.added += result.added;
@@ -75,15 +80,28 @@ export function createBatchWriter(context: ServiceContext, options: BatchWriterO
     boundsTracker.add(result.positions);
     childBoundsTracker.add(result.childPositions);
     hasUnpublishedChanges = true;
+    isWriting = false;
   }
 
-  async function flush(): Promise<void> {
+  /** Resolves while SQLite is still writing, so that the next batch is parsed meanwhile. */
+  async function startBatch(): Promise<void> {
+    await activeWrite;
+    await reportProgress();
     flushedByteCount = byteCount;
-    const waypoints = pendingWaypoints.splice(0);
-    const failures = pendingFailures.splice(0);
-    if (waypoints.length > 0) await storeWaypoints(waypoints);
-    if (failures.length > 0)
-      await context.runTransaction((_, driver) => report.addFailures(driver, failures));
+    if (pendingWaypoints.length + pendingFailures.length === 0) return;
+    isWriting = true;
+    await new Promise<void>((resolve, reject) => {
+      activeWrite = writeBatch(resolve);
+      // A failure after resolve is thrown by the next "await activeWrite".
+      activeWrite.catch(reject);
+    });
+  }
+
+  async function reportProgress(): Promise<void> {
+    if (performance.now() - publishTime >= PUBLISH_INTERVAL_MS) publishChanges();
+    if (performance.now() - progressTime < PROGRESS_INTERVAL_MS) return;
+    progressTime = performance.now();
+    await job.reportProgress({ ...counts, progress: getProgress() });
   }
 
   function isBatchFull(next: ImportedWaypoint): boolean {
@@ -96,30 +114,33 @@ export function createBatchWriter(context: ServiceContext, options: BatchWriterO
 
   return {
     counts,
-    flush,
 
     async add(part, readByteCount) {
       listedAt = part.listedAt;
       byteCount = readByteCount;
       for (const waypoint of part.waypoints) {
-        if (isBatchFull(waypoint)) await flush();
+        if (isBatchFull(waypoint)) await startBatch();
         pendingWaypoints.push(waypoint);
       }
       pendingFailures.push(...part.failures.slice(0, Math.max(0, MAX_LISTED_FAILURE_COUNT - counts.failed)));
       counts.failed += part.failures.length;
 
-      if (performance.now() - publishTime >= PUBLISH_INTERVAL_MS) publishChanges();
-      if (performance.now() - progressTime >= PROGRESS_INTERVAL_MS) {
-        progressTime = performance.now();
-        await job.reportProgress({ ...counts, progress: getProgress() });
-      }
+      // On a phone each statement of a write waits for the JS thread, so parsing would delay a waiting screen.
+      if (isWriting) await context.waitForQueries();
+      else await reportProgress();
     },
 
-    async finish() {
-      publishChanges();
-      // The map hides children, so a distant stage must not widen the view.
-      const bounds = boundsTracker.getBounds() ?? childBoundsTracker.getBounds();
-      await job.reportProgress({ ...counts, progress: getProgress(), bounds });
+    async flush() {
+      await startBatch();
+      await activeWrite;
     },
+
+    finish: () =>
+      activeWrite.finally(() => {
+        publishChanges();
+        // The map hides children, so a distant stage must not widen the view.
+        const bounds = boundsTracker.getBounds() ?? childBoundsTracker.getBounds();
+        return job.reportProgress({ ...counts, progress: getProgress(), bounds });
+      }),
   };
 }

@@ -4,16 +4,30 @@ import type { Database } from '../../database/connection';
 import { importedCaches } from '../../database/schema/importHistory';
 import { jobRecords } from '../../database/schema/jobs';
 import { waypoints } from '../../database/schema/waypoints';
-import type { SqlDriver } from '../../types/sql';
+import type { SqlStatement } from '../../types/sql';
 import type { FailedRecord } from './gpx/readGpx';
-import { upsertRows } from './merge/upsertRows';
+import { buildUpserts } from './merge/buildUpserts';
+import type { CacheChange } from './merge/cacheChanges';
 import type { MergeResult } from './mergeWaypoints';
 
 export interface ChangeReport {
-  addChanges(driver: SqlDriver, result: MergeResult): Promise<void>;
-  addFailures(driver: SqlDriver, failures: FailedRecord[]): Promise<void>;
+  /** Returns the statements that record one batch. */
+  buildStatements(result: MergeResult, failures: FailedRecord[]): Promise<SqlStatement[]>;
   /** Call it only after the whole file was read: a cache that was not reached is not missing. */
   addMissingCaches(transaction: Database): Promise<void>;
+}
+
+export async function buildJobRecordInserts(
+  jobId: string,
+  changes: CacheChange[],
+  failures: FailedRecord[],
+): Promise<SqlStatement[]> {
+  const changeRecords = changes.map(({ code, ...change }) => ({ ...change, jobId, label: code }));
+  const failureRecords = failures.map((failure) => ({ ...failure, jobId, kind: 'failed' as const }));
+  return [
+    ...(await buildUpserts(jobRecords, changeRecords, ['id'])),
+    ...(await buildUpserts(jobRecords, failureRecords, ['id'])),
+  ];
 }
 
 /** Writes the job_records of one import of fileName. */
@@ -26,25 +40,14 @@ export async function createChangeReport(
   const isReimport = (await database.select().from(importedCaches).where(isOfFile).limit(1)).length > 0;
 
   return {
-    async addChanges(driver, { changes, cacheIds }) {
-      const records = changes
-        // In a file's first import every cache is new, which the job's count already says.
-        .filter(({ kind }) => isReimport || kind !== 'new')
-        .map(({ kind, waypointId, code, distanceM }) => ({
-          jobId,
-          kind,
-          waypointId,
-          label: code,
-          distanceM,
-        }));
-      await upsertRows(driver, jobRecords, records, ['id']);
+    async buildStatements({ changes, cacheIds }, failures) {
+      // In a file's first import every cache is new, which the job's count already says.
+      const reportedChanges = changes.filter(({ kind }) => isReimport || kind !== 'new');
       const caches = cacheIds.map((waypointId) => ({ waypointId, fileName, jobId }));
-      await upsertRows(driver, importedCaches, caches, ['waypointId', 'fileName']);
-    },
-
-    async addFailures(driver, failures) {
-      const records = failures.map((failure) => ({ jobId, kind: 'failed' as const, ...failure }));
-      await upsertRows(driver, jobRecords, records, ['id']);
+      return [
+        ...(await buildJobRecordInserts(jobId, reportedChanges, failures)),
+        ...(await buildUpserts(importedCaches, caches, ['waypointId', 'fileName'])),
+      ];
     },
 
     async addMissingCaches(transaction) {

@@ -1,7 +1,7 @@
 import type { Database } from '../../database/connection';
 import type { Coordinates } from '../../types/geo';
 import type { ImportedWaypoint } from '../../types/importedWaypoint';
-import type { SqlDriver } from '../../types/sql';
+import type { SqlBatch, SqlStatement } from '../../types/sql';
 import { toCoordinates } from '../../utils/coordinates';
 import type { ServiceContext } from '../ServiceContext';
 import { yieldToEventLoop } from './eventLoop';
@@ -17,7 +17,13 @@ import {
   getParentReferences,
 } from './merge/matching';
 import { applyOriginalCoordinates, createDraft, mergeRecord, type MergeTimes } from './merge/mergeRecord';
-import { type Draft, loadChildDrafts, loadLogs, loadTopLevelDrafts, saveDrafts } from './merge/storedRecords';
+import {
+  buildDraftUpserts,
+  type Draft,
+  loadChildDrafts,
+  loadLogs,
+  loadTopLevelDrafts,
+} from './merge/storedRecords';
 
 export interface MergeResult {
   /** added and updated count caches and plain waypoints. */
@@ -36,8 +42,10 @@ export interface MergeResult {
 export interface MergeOptions {
   /** When the origin produced the records. null, as for a live result or an undated file, means now. */
   listedAt: Date | null;
-  /** Runs in the transaction of the merge, after the records are written. */
-  onMerged?(result: MergeResult, transaction: Database, driver: SqlDriver): Promise<void>;
+  /** Its statements run in the transaction of the merge, after the records are written. */
+  buildExtraStatements?(result: MergeResult): Promise<SqlStatement[]>;
+  /** Called when only SQLite's work remains, so that the caller can use the JS thread meanwhile. */
+  onWriteStart?(): void;
 }
 
 /** Ids that ascend with time append to SQLite's indexes. Random ones would rewrite pages all over them. */
@@ -59,26 +67,25 @@ function attachChild(child: Draft, parent: Draft, times: MergeTimes): void {
 }
 
 async function mergeRecords(
-  transaction: Database,
-  driver: SqlDriver,
+  reader: Database,
   records: ImportedWaypoint[],
   times: MergeTimes,
   createId: () => string,
-): Promise<MergeResult> {
+): Promise<SqlBatch<MergeResult>> {
   const topLevelRecords = records.filter(({ kind }) => kind !== 'child');
   const childRecords = records.filter(({ kind }) => kind === 'child');
   const cacheCodes = new Set(topLevelRecords.filter(({ kind }) => kind === 'cache').map(({ code }) => code));
   const plainRecords = topLevelRecords.filter(({ kind }) => kind === 'plain');
   const parentCodes = new Set(childRecords.flatMap(getParentCodes));
 
-  const storedTopLevel = await loadTopLevelDrafts(transaction, [...cacheCodes, ...parentCodes], plainRecords);
+  const storedTopLevel = await loadTopLevelDrafts(reader, [...cacheCodes, ...parentCodes], plainRecords);
   await yieldToEventLoop();
   await loadLogs(
-    transaction,
+    reader,
     storedTopLevel.filter(({ row }) => cacheCodes.has(row.code)),
   );
   await yieldToEventLoop();
-  const storedChildren = await loadChildDrafts(transaction, {
+  const storedChildren = await loadChildDrafts(reader, {
     parentIds: storedTopLevel.filter(({ row }) => parentCodes.has(row.code)).map(({ row }) => row.id),
     parentCodes: [...parentCodes],
     orphanParentCodes: topLevelRecords.flatMap(getParentReferences),
@@ -112,11 +119,11 @@ async function mergeRecords(
     if (parent) attachChild(draft, parent, times);
     await yieldToEventLoop();
   }
-  await saveDrafts(driver, [...topLevelIndex.values(), ...childIndex.values()].flat());
+  const statements = await buildDraftUpserts([...topLevelIndex.values(), ...childIndex.values()].flat());
 
   const added = topLevelDrafts.filter(({ stored }) => !stored).length;
   const caches = topLevelDrafts.filter(({ row }) => row.kind === 'cache');
-  return {
+  const result = {
     added,
     updated: topLevelRecords.length - added,
     childCount: childRecords.length,
@@ -126,6 +133,7 @@ async function mergeRecords(
     positions: getPositions(topLevelDrafts),
     childPositions: getPositions([...mergedDrafts].slice(topLevelDrafts.length)),
   };
+  return { result, statements };
 }
 
 /**
@@ -133,17 +141,18 @@ async function mergeRecords(
  * hundred at a time. The caller publishes the change, so that it can do so less often than it merges.
  */
 export function mergeWaypoints(
-  context: Pick<ServiceContext, 'runTransaction' | 'platform'>,
+  context: Pick<ServiceContext, 'runBatch' | 'platform'>,
   records: ImportedWaypoint[],
   options: MergeOptions,
 ): Promise<MergeResult> {
-  return context.runTransaction(async (transaction, driver) => {
+  return context.runBatch(async (reader) => {
     const now = new Date();
     // A date in the future would keep every later import from updating the records.
     const listedAt = options.listedAt && options.listedAt < now ? options.listedAt : now;
     const createId = createIdGenerator(now, context.platform.createUuid());
-    const result = await mergeRecords(transaction, driver, records, { listedAt, now }, createId);
-    await options.onMerged?.(result, transaction, driver);
-    return result;
+    const { result, statements } = await mergeRecords(reader, records, { listedAt, now }, createId);
+    const extraStatements = (await options.buildExtraStatements?.(result)) ?? [];
+    options.onWriteStart?.();
+    return { result, statements: [...statements, ...extraStatements] };
   });
 }

@@ -4,49 +4,60 @@ import type { Database } from '../../database/connection';
 import { listMemberships, userLists } from '../../database/schema/lists';
 import { waypoints } from '../../database/schema/waypoints';
 import { FLAG_LIST_IDS, type FlagListId, isFlagListId } from '../../types/list';
+import type { SqlStatement, SqlValue } from '../../types/sql';
 import { hasListFlag, isInIdSet, matchAll } from '../waypoints/conditions';
 import { readIds } from '../waypoints/waypointRows';
 
 // These functions accept a transaction, so the caller publishes 'lists' and 'waypoints'.
 // Those that write return the ids of the waypoints whose membership changed.
 
-function setFlag(database: Database, listId: FlagListId, condition: SQL, isSet: boolean): Promise<string[]> {
+function buildFlagUpdate(database: Database, listId: FlagListId, condition: SQL, isSet: boolean) {
   // isFoundByLog stays, so that after Undo, deleting the Found log still clears the flag.
-  return readIds(
-    database
-      .update(waypoints)
-      .set({ [listId]: isSet, updatedAt: new Date() })
-      .where(matchAll(hasListFlag(listId, !isSet), condition))
-      .returning({ id: waypoints.id }),
-  );
+  return database
+    .update(waypoints)
+    .set({ [listId]: isSet, updatedAt: new Date() })
+    .where(matchAll(hasListFlag(listId, !isSet), condition));
+}
+
+function buildMembershipInsert(database: Database, listId: string, condition: SQL) {
+  return database
+    .insert(listMemberships)
+    .select(
+      database
+        .select({ listId: userLists.id, waypointId: waypoints.id })
+        .from(userLists)
+        .crossJoin(waypoints)
+        .where(matchAll(eq(userLists.id, listId), condition))
+        // Inserts in key order touch each page of the indexes once.
+        .orderBy(waypoints.id),
+    )
+    .onConflictDoNothing();
+}
+
+function setFlag(database: Database, listId: FlagListId, condition: SQL, isSet: boolean): Promise<string[]> {
+  return readIds(buildFlagUpdate(database, listId, condition, isSet).returning({ id: waypoints.id }));
 }
 
 /** Adds the waypoints that satisfy condition. Adds none when the list no longer exists. */
 export function addMembersWhere(database: Database, listId: string, condition: SQL): Promise<string[]> {
   if (isFlagListId(listId)) return setFlag(database, listId, condition, true);
   return readIds(
-    database
-      .insert(listMemberships)
-      .select(
-        database
-          .select({ listId: userLists.id, waypointId: waypoints.id })
-          .from(userLists)
-          .crossJoin(waypoints)
-          .where(matchAll(eq(userLists.id, listId), condition))
-          // Inserts in key order touch each page of the indexes once.
-          .orderBy(waypoints.id),
-      )
-      .onConflictDoNothing()
-      .returning({ id: listMemberships.waypointId }),
+    buildMembershipInsert(database, listId, condition).returning({ id: listMemberships.waypointId }),
   );
 }
 
-export function addMembers(
+/** Returns the statement that adds waypointIds, as addMembersWhere does, without running it. */
+export function buildAddMembersStatement(
   database: Database,
   listId: string,
   waypointIds: readonly string[],
-): Promise<string[]> {
-  return addMembersWhere(database, listId, isInIdSet(waypoints.id, waypointIds));
+): SqlStatement {
+  const condition = isInIdSet(waypoints.id, waypointIds);
+  const query = isFlagListId(listId)
+    ? buildFlagUpdate(database, listId, condition, true)
+    : buildMembershipInsert(database, listId, condition);
+  const { sql: text, params } = query.toSQL();
+  return { sql: text, parameters: params as SqlValue[] };
 }
 
 export function removeMembersWhere(database: Database, listId: string, condition: SQL): Promise<string[]> {

@@ -1,5 +1,4 @@
 import { MAX_IMPORT_RETRY_AFTER_MS, MAX_IMPORT_RETRY_COUNT } from '../../config/backend';
-import { jobRecords } from '../../database/schema/jobs';
 import type { Source } from '../../database/schema/sources';
 import { t } from '../../locales/i18n';
 import type { ApiSchemas } from '../../types/api';
@@ -7,6 +6,7 @@ import { waitUnlessAborted } from '../../utils/delay';
 import type { BackendClient } from '../backend/backendClient';
 import { isBackendError } from '../backend/BackendError';
 import { UserFacingError } from '../errors';
+import { buildJobRecordInserts } from '../import/changeReport';
 import { mergeWaypoints } from '../import/mergeWaypoints';
 import type { RunningJob } from '../jobs/jobRunner';
 import type { ServiceContext } from '../ServiceContext';
@@ -45,13 +45,7 @@ export function createDownload(context: ServiceContext, source: Source, job: Run
     ];
     const result = await mergeWaypoints(context, caches.flatMap(mapLiveCache), {
       listedAt: null,
-      async onMerged({ changes }, transaction) {
-        const records = [
-          ...changes.map(({ code, ...change }) => ({ ...change, jobId: job.id, label: code })),
-          ...failures.map((failure) => ({ ...failure, jobId: job.id, kind: 'failed' as const })),
-        ];
-        if (records.length > 0) await transaction.insert(jobRecords).values(records);
-      },
+      buildExtraStatements: ({ changes }) => buildJobRecordInserts(job.id, changes, failures),
     });
     counts.added += result.added;
     counts.updated += result.updated;

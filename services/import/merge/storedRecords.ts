@@ -10,12 +10,12 @@ import {
 import { type Waypoint, waypoints } from '../../../database/schema/waypoints';
 import type { Coordinates } from '../../../types/geo';
 import type { ImportedWaypoint } from '../../../types/importedWaypoint';
-import type { SqlDriver } from '../../../types/sql';
+import type { SqlStatement } from '../../../types/sql';
 import { isInIdSet } from '../../waypoints/conditions';
 import { computeDerivedColumns } from '../../waypoints/derivedColumns';
 import { yieldToEventLoop } from '../eventLoop';
+import { buildUpserts } from './buildUpserts';
 import { POSITION_TOLERANCE_DEGREES } from './positions';
-import { upsertRows } from './upsertRows';
 
 const CELLS_PER_DEGREE = 10_000;
 
@@ -23,7 +23,7 @@ const CELLS_PER_DEGREE = 10_000;
 export type LogRow = Omit<ListingLog, 'id'> & { id: number | null };
 
 export interface WaypointRecord {
-  /** Its derived columns are stale until saveDrafts computes them. */
+  /** Its derived columns are stale until buildDraftUpserts computes them. */
   row: Waypoint;
   details: WaypointDetails;
   logs: LogRow[];
@@ -133,8 +133,8 @@ function getChangedLogs({ logs, stored }: Draft): LogRow[] {
   });
 }
 
-/** Writes what differs from the database. drafts lists each parent before its children. */
-export async function saveDrafts(driver: SqlDriver, drafts: Draft[]): Promise<void> {
+/** Returns the statements that write what differs from the database. drafts lists each parent before its children. */
+export async function buildDraftUpserts(drafts: Draft[]): Promise<SqlStatement[]> {
   const rows: Waypoint[] = [];
   const details: WaypointDetails[] = [];
   const logs: LogRow[] = [];
@@ -145,8 +145,10 @@ export async function saveDrafts(driver: SqlDriver, drafts: Draft[]): Promise<vo
     for (const log of getChangedLogs(draft)) logs.push(log);
     await yieldToEventLoop();
   }
-  await upsertRows(driver, waypoints, rows, ['id']);
-  await upsertRows(driver, waypointDetails, details, ['waypointId']);
-  // SQLite assigns an id in place of null.
-  await upsertRows(driver, listingLogs, logs as ListingLog[], ['id']);
+  return [
+    ...(await buildUpserts(waypoints, rows, ['id'])),
+    ...(await buildUpserts(waypointDetails, details, ['waypointId'])),
+    // SQLite assigns an id in place of null.
+    ...(await buildUpserts(listingLogs, logs as ListingLog[], ['id'])),
+  ];
 }

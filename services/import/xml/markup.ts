@@ -75,7 +75,8 @@ export function decodeText(escapedText: string): string {
     if (text.includes('\uFFFD')) text = decodeXML(escapedText.replace(CODE_UNIT_REFERENCES, decodeCodeUnit));
   }
   if (CONTROL_CHARACTERS.test(text)) text = text.replace(FORBIDDEN_CHARACTERS, '').replace(/\r\n?/g, '\n');
-  return text.trim();
+  // Concatenation makes a copy. In V8, a slice of the document keeps its whole chunk in memory.
+  return (text === escapedText ? `${text} ` : text).trim();
 }
 
 const attributePatterns = new Map<string, RegExp>();
