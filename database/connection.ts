@@ -18,8 +18,13 @@ export interface DatabaseConnection {
   runBatch<T>(buildBatch: (reader: Database) => Promise<SqlBatch<T>>): Promise<T>;
   /** Resolves when all work but runBatch that is now queued has ended. Background work calls it to give way to screens. */
   waitForQueries(): Promise<void>;
+  /** Copies the WAL into the database file after CHECKPOINT_DELAY_MS. */
+  scheduleCheckpoint(): void;
   closeDatabase(): Promise<void>;
 }
+
+/** Long enough for the screens to query again after a write. */
+export const CHECKPOINT_DELAY_MS = 1000;
 
 const CONNECTION_PRAGMAS = [
   'PRAGMA journal_mode = WAL',
@@ -59,6 +64,7 @@ export async function connectDatabase(driver: SqlDriver): Promise<DatabaseConnec
   }
 
   const mutex = new Mutex();
+  let checkpointTimer: ReturnType<typeof setTimeout> | undefined;
   let lastQueryEnd = Promise.resolve();
   function enqueue<T>(callback: () => Promise<T>): Promise<T> {
     const result = mutex.runExclusive(callback);
@@ -79,6 +85,17 @@ export async function connectDatabase(driver: SqlDriver): Promise<DatabaseConnec
         return result;
       }),
     waitForQueries: () => lastQueryEnd,
-    closeDatabase: () => mutex.runExclusive(() => driver.close()),
+    scheduleCheckpoint() {
+      clearTimeout(checkpointTimer);
+      checkpointTimer = setTimeout(() => {
+        // A failed checkpoint loses nothing, and SQLite repeats it after a later commit.
+        enqueue(() => driver.executeScript('PRAGMA wal_checkpoint')).catch(() => undefined);
+      }, CHECKPOINT_DELAY_MS);
+    },
+    closeDatabase: () =>
+      mutex.runExclusive(() => {
+        clearTimeout(checkpointTimer);
+        return driver.close();
+      }),
   };
 }

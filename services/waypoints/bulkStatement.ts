@@ -6,19 +6,24 @@ import type { ServiceContext } from '../ServiceContext';
 
 /**
  * Holds the connection for a write that can touch every waypoint. It visits the indexes in random order, so
- * with the usual page cache it would write each of their pages to disk many times.
+ * with the usual page cache it would write each of their pages to disk many times. The caller does not wait for
+ * the checkpoint, which writes every changed page a second time.
  */
-export function withBulkPageCache(
+export function runBulkWrite(
   context: ServiceContext,
   callback: (driver: SqlDriver) => Promise<unknown>,
 ): Promise<void> {
   return context.runExclusive(async (driver) => {
     const [cacheSizeRow] = await driver.execute('PRAGMA cache_size');
-    await driver.executeScript(`PRAGMA cache_size = -${BULK_PAGE_CACHE_KB}`);
+    const [checkpointRow] = await driver.execute('PRAGMA wal_autocheckpoint');
+    await driver.executeScript(`PRAGMA cache_size = -${BULK_PAGE_CACHE_KB}; PRAGMA wal_autocheckpoint = 0`);
     try {
       await callback(driver);
     } finally {
-      await driver.executeScript(`PRAGMA cache_size = ${cacheSizeRow?.[0]}`);
+      await driver.executeScript(
+        `PRAGMA cache_size = ${cacheSizeRow?.[0]}; PRAGMA wal_autocheckpoint = ${checkpointRow?.[0]}`,
+      );
+      context.scheduleCheckpoint();
     }
   });
 }
@@ -26,5 +31,5 @@ export function withBulkPageCache(
 /** Runs outside a transaction, because there SQLite would keep a copy of every changed page in memory. */
 export function runBulkStatement(context: ServiceContext, statement: { toSQL(): Query }): Promise<void> {
   const { sql, params } = statement.toSQL();
-  return withBulkPageCache(context, (driver) => driver.execute(sql, params as SqlValue[]));
+  return runBulkWrite(context, (driver) => driver.execute(sql, params as SqlValue[]));
 }

@@ -6,7 +6,7 @@ import { logs, unsavedLogForms } from '../../database/schema/logs';
 import { waypoints } from '../../database/schema/waypoints';
 import type { WaypointSelection } from '../../types/filter';
 import type { ServiceContext } from '../ServiceContext';
-import { withBulkPageCache } from './bulkStatement';
+import { runBulkWrite } from './bulkStatement';
 import { deleteWithDependents } from './cascadeDeletion';
 import { isInIdSet, matchAll, matchAny } from './conditions';
 import { getDisplayName } from './derivedColumns';
@@ -96,6 +96,6 @@ export async function previewDeletion(
 export async function deleteWaypoints(context: ServiceContext, selection: WaypointSelection): Promise<void> {
   const waypointIds =
     'waypointIds' in selection ? selection.waypointIds : await getSelectedIds(context, selection);
-  await withBulkPageCache(context, (driver) => deleteWithDependents(driver, waypointIds));
+  await runBulkWrite(context, (driver) => deleteWithDependents(driver, waypointIds));
   context.changes.publish('waypoints', 'lists', 'logs', 'variables', 'target');
 }
