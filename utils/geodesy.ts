@@ -68,3 +68,8 @@ export function getUnitVector({ lat, lon }: Coordinates): { x: number; y: number
     z: Math.sin(toRadians(lat)),
   };
 }
+
+/** Rounds to seven decimals, about a centimetre, which halves the length of a position in JSON. */
+export function roundDegrees(degrees: number): number {
+  return Math.round(degrees * 1e7) / 1e7;
+}

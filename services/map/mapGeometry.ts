@@ -1,7 +1,14 @@
 import type { Position as GeoJsonPosition } from 'geojson';
 
 import type { Coordinates } from '../../types/geo';
-import { getBearing, getDestination, getDistanceM, toDegrees, toRadians } from '../../utils/geodesy';
+import {
+  getBearing,
+  getDestination,
+  getDistanceM,
+  roundDegrees,
+  toDegrees,
+  toRadians,
+} from '../../utils/geodesy';
 import { clamp } from './mercator';
 
 const EQUATORIAL_RADIUS_M = 6_378_137;
@@ -13,9 +20,6 @@ const MAX_CIRCLE_ERROR_POINTS = 0.5;
 
 const LINE_SEGMENT_M = 20_000;
 const MAX_LINE_SEGMENT_COUNT = 128;
-
-/** Seven decimals are a centimetre, and halve the JSON that crosses to native code. */
-const COORDINATE_SCALE = 1e7;
 
 /** Returns a closed ring of [east, north] unit vectors that looks round at a radius of radiusPoints. */
 export function getUnitRing(radiusPoints: number): [number, number][] {
@@ -46,8 +50,8 @@ export function buildCircleRing(
   const latRadius = toDegrees(radiusM / meridianRadiusM);
   const lonRadius = Math.min(180, toDegrees(radiusM / parallelRadiusM));
   return unitRing.map((vector) => [
-    Math.round((lon + vector[0] * lonRadius) * COORDINATE_SCALE) / COORDINATE_SCALE,
-    Math.round((lat + vector[1] * latRadius) * COORDINATE_SCALE) / COORDINATE_SCALE,
+    roundDegrees(lon + vector[0] * lonRadius),
+    roundDegrees(lat + vector[1] * latRadius),
   ]);
 }
 

@@ -1,18 +1,17 @@
 import type { LineString, Position } from 'geojson';
 
+import { roundDegrees } from '../../utils/geodesy';
+
 /** A shape that cannot be read. Its message is the reason, in the user's words. */
 export class InvalidShapeError extends Error {
   override name = 'InvalidShapeError';
 }
 
-/** Seven decimals are about a centimetre. Files often have fifteen, which would double the stored text. */
-const COORDINATE_SCALE = 1e7;
-
 /** Returns null unless both texts are numbers within the range of a longitude and a latitude. */
 export function parsePosition(lonText?: string | null, latText?: string | null): Position | null {
   if (!lonText || !latText) return null;
-  const lon = Math.round(Number(lonText) * COORDINATE_SCALE) / COORDINATE_SCALE;
-  const lat = Math.round(Number(latText) * COORDINATE_SCALE) / COORDINATE_SCALE;
+  const lon = roundDegrees(Number(lonText));
+  const lat = roundDegrees(Number(latText));
   return lon >= -180 && lon <= 180 && lat >= -90 && lat <= 90 ? [lon, lat] : null;
 }
 
