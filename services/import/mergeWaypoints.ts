@@ -6,6 +6,7 @@ import { toCoordinates } from '../../utils/coordinates';
 import type { ServiceContext } from '../ServiceContext';
 import { yieldToEventLoop } from './eventLoop';
 import { type CacheChange, getCacheChanges } from './merge/cacheChanges';
+import { buildDraftUpserts } from './merge/draftUpserts';
 import {
   addToIndex,
   createIndex,
@@ -13,17 +14,10 @@ import {
   findChildMatch,
   findParent,
   findTopLevelMatch,
-  getParentCodes,
   getParentReferences,
 } from './merge/matching';
 import { applyOriginalCoordinates, createDraft, mergeRecord, type MergeTimes } from './merge/mergeRecord';
-import {
-  buildDraftUpserts,
-  type Draft,
-  loadChildDrafts,
-  loadLogs,
-  loadTopLevelDrafts,
-} from './merge/storedRecords';
+import { type Draft, loadStoredDrafts } from './merge/storedRecords';
 
 export interface MergeResult {
   /** added and updated count caches and plain waypoints. */
@@ -74,26 +68,10 @@ async function mergeRecords(
 ): Promise<SqlBatch<MergeResult>> {
   const topLevelRecords = records.filter(({ kind }) => kind !== 'child');
   const childRecords = records.filter(({ kind }) => kind === 'child');
-  const cacheCodes = new Set(topLevelRecords.filter(({ kind }) => kind === 'cache').map(({ code }) => code));
-  const plainRecords = topLevelRecords.filter(({ kind }) => kind === 'plain');
-  const parentCodes = new Set(childRecords.flatMap(getParentCodes));
+  const stored = await loadStoredDrafts(reader, topLevelRecords, childRecords);
 
-  const storedTopLevel = await loadTopLevelDrafts(reader, [...cacheCodes, ...parentCodes], plainRecords);
-  await yieldToEventLoop();
-  await loadLogs(
-    reader,
-    storedTopLevel.filter(({ row }) => cacheCodes.has(row.code)),
-  );
-  await yieldToEventLoop();
-  const storedChildren = await loadChildDrafts(reader, {
-    parentIds: storedTopLevel.filter(({ row }) => parentCodes.has(row.code)).map(({ row }) => row.id),
-    parentCodes: [...parentCodes],
-    orphanParentCodes: topLevelRecords.flatMap(getParentReferences),
-  });
-  await yieldToEventLoop();
-
-  const topLevelIndex = createIndex(storedTopLevel);
-  const childIndex = createIndex(storedChildren);
+  const topLevelIndex = createIndex(stored.topLevel);
+  const childIndex = createIndex(stored.children);
   const mergedDrafts = new Set<Draft>();
   function mergeIntoIndex(index: DraftIndex, imported: ImportedWaypoint, match: Draft | undefined): Draft {
     const draft = match ?? createDraft(createId(), imported, times.now);
@@ -103,7 +81,7 @@ async function mergeRecords(
     return draft;
   }
 
-  const orphans = storedChildren.filter(({ row }) => row.parentId === null);
+  const orphans = stored.children.filter(({ row }) => row.parentId === null);
   for (const imported of topLevelRecords) {
     const draft = mergeIntoIndex(topLevelIndex, imported, findTopLevelMatch(topLevelIndex, imported));
     const references = getParentReferences(imported);
@@ -121,7 +99,7 @@ async function mergeRecords(
   }
   const statements = await buildDraftUpserts([...topLevelIndex.values(), ...childIndex.values()].flat());
 
-  const added = topLevelDrafts.filter(({ stored }) => !stored).length;
+  const added = topLevelDrafts.filter((draft) => !draft.stored).length;
   const caches = topLevelDrafts.filter(({ row }) => row.kind === 'cache');
   const result = {
     added,

@@ -10,11 +10,9 @@ import {
 import { type Waypoint, waypoints } from '../../../database/schema/waypoints';
 import type { Coordinates } from '../../../types/geo';
 import type { ImportedWaypoint } from '../../../types/importedWaypoint';
-import type { SqlStatement } from '../../../types/sql';
 import { isInIdSet } from '../../waypoints/conditions';
-import { computeDerivedColumns } from '../../waypoints/derivedColumns';
 import { yieldToEventLoop } from '../eventLoop';
-import { buildUpserts } from './buildUpserts';
+import { getParentCodes, getParentReferences } from './matching';
 import { POSITION_TOLERANCE_DEGREES } from './positions';
 
 const CELLS_PER_DEGREE = 10_000;
@@ -37,10 +35,17 @@ export interface Draft extends WaypointRecord {
   importedCoordinates: Coordinates | null;
 }
 
+/** A first import matches nothing, and this query costs far less than those that load the drafts. */
+async function hasStoredRecords(database: Database, codes: string[]): Promise<boolean> {
+  const matches = await database
+    .select({ id: waypoints.id })
+    .from(waypoints)
+    .where(or(isInIdSet(waypoints.code, codes), isInIdSet(waypoints.parentCode, codes)))
+    .limit(1);
+  return matches.length > 0;
+}
+
 async function loadDrafts(database: Database, condition: SQL | undefined): Promise<Draft[]> {
-  // A first import matches nothing, and building the wide query costs far more than this one.
-  const matches = await database.select({ id: waypoints.id }).from(waypoints).where(condition).limit(1);
-  if (matches.length === 0) return [];
   const records = await database
     .select({ row: getTableColumns(waypoints), details: getTableColumns(waypointDetails) })
     .from(waypoints)
@@ -64,7 +69,7 @@ function isNearAny(column: SQLWrapper, degrees: number[]): SQL {
  * Loads, without their logs, the caches and plain waypoints that have one of codes or may match one of
  * plainRecords. A file of points of interest can have thousands of plain waypoints with one code.
  */
-export function loadTopLevelDrafts(
+function loadTopLevelDrafts(
   database: Database,
   codes: string[],
   plainRecords: ImportedWaypoint[],
@@ -90,7 +95,7 @@ export function loadTopLevelDrafts(
   );
 }
 
-export function loadChildDrafts(
+function loadChildDrafts(
   database: Database,
   keys: { parentIds: string[]; parentCodes: string[]; orphanParentCodes: string[] },
 ): Promise<Draft[]> {
@@ -107,7 +112,7 @@ export function loadChildDrafts(
 }
 
 /** Adds their stored logs to drafts. */
-export async function loadLogs(database: Database, drafts: Draft[]): Promise<void> {
+async function loadLogs(database: Database, drafts: Draft[]): Promise<void> {
   if (drafts.length === 0) return;
   const draftsById = new Map(drafts.map((draft) => [draft.row.id, draft]));
   const logs = await database
@@ -118,37 +123,32 @@ export async function loadLogs(database: Database, drafts: Draft[]): Promise<voi
   for (const log of logs) draftsById.get(log.waypointId)?.logs.push(log);
 }
 
-function hasSameValues<T extends object>(left: T, right: T): boolean {
-  return (Object.keys(left) as (keyof T)[]).every(
-    (key) =>
-      left[key] === right[key] ||
-      (typeof left[key] === 'object' && JSON.stringify(left[key]) === JSON.stringify(right[key])),
+/** Loads the stored records that the imported ones may match, be the parents of, or be the children of. */
+export async function loadStoredDrafts(
+  database: Database,
+  topLevelRecords: ImportedWaypoint[],
+  childRecords: ImportedWaypoint[],
+): Promise<{ topLevel: Draft[]; children: Draft[] }> {
+  const cacheCodes = new Set(topLevelRecords.filter(({ kind }) => kind === 'cache').map(({ code }) => code));
+  const plainRecords = topLevelRecords.filter(({ kind }) => kind === 'plain');
+  const parentCodes = new Set(childRecords.flatMap(getParentCodes));
+  const orphanParentCodes = topLevelRecords.flatMap(getParentReferences);
+  // orphanParentCodes includes the code of every top-level record.
+  if (!(await hasStoredRecords(database, [...orphanParentCodes, ...parentCodes])))
+    return { topLevel: [], children: [] };
+
+  const topLevel = await loadTopLevelDrafts(database, [...cacheCodes, ...parentCodes], plainRecords);
+  await yieldToEventLoop();
+  await loadLogs(
+    database,
+    topLevel.filter(({ row }) => cacheCodes.has(row.code)),
   );
-}
-
-function getChangedLogs({ logs, stored }: Draft): LogRow[] {
-  return logs.filter((log, index) => {
-    const storedLog = stored?.logs[index];
-    return !storedLog || !hasSameValues(log, storedLog);
+  await yieldToEventLoop();
+  const children = await loadChildDrafts(database, {
+    parentIds: topLevel.filter(({ row }) => parentCodes.has(row.code)).map(({ row }) => row.id),
+    parentCodes: [...parentCodes],
+    orphanParentCodes,
   });
-}
-
-/** Returns the statements that write what differs from the database. drafts lists each parent before its children. */
-export async function buildDraftUpserts(drafts: Draft[]): Promise<SqlStatement[]> {
-  const rows: Waypoint[] = [];
-  const details: WaypointDetails[] = [];
-  const logs: LogRow[] = [];
-  for (const draft of drafts) {
-    const { row, stored } = draft;
-    if (row !== stored?.row) rows.push(Object.assign(row, computeDerivedColumns(row)));
-    if (!stored || !hasSameValues(draft.details, stored.details)) details.push(draft.details);
-    for (const log of getChangedLogs(draft)) logs.push(log);
-    await yieldToEventLoop();
-  }
-  return [
-    ...(await buildUpserts(waypoints, rows, ['id'])),
-    ...(await buildUpserts(waypointDetails, details, ['waypointId'])),
-    // SQLite assigns an id in place of null.
-    ...(await buildUpserts(listingLogs, logs as ListingLog[], ['id'])),
-  ];
+  await yieldToEventLoop();
+  return { topLevel, children };
 }
