@@ -8,8 +8,10 @@ from fastapi import FastAPI, Request, Response
 from fastapi.responses import RedirectResponse
 
 from dev.servers import get_listener_url, open_listener, serve_in_thread
+from findline.errors import ApiError, ErrorCode
 from findline.providers import http_client
 from findline.providers.http_client import HttpClient
+from findline.providers.transport import send_request
 
 MAX_CONNECTION_COUNT = 20
 
@@ -23,6 +25,10 @@ def echo_url():
         await asyncio.sleep(delay_seconds)
         response.set_cookie("session", "secret")
         return {"port": request.client.port, "cookie": request.headers.get("cookie")}
+
+    @app.get("/long-header")
+    async def send_long_header():
+        return Response(headers={"Content-Security-Policy": "a" * 20_000})
 
     @app.get("/redirect")
     async def redirect_request():
@@ -80,6 +86,17 @@ async def test_cookie_header_is_sent_verbatim(limited_client, echo_url):
 
 async def test_redirect_is_not_followed(limited_client, echo_url):
     assert (await limited_client.request("GET", f"{echo_url}/redirect")).status_code == 307
+
+
+async def test_long_response_header_is_accepted(limited_client, echo_url):
+    assert (await limited_client.request("GET", f"{echo_url}/long-header")).status_code == 200
+
+
+async def test_token_that_is_no_header_value_is_an_upstream_fault(limited_client, echo_url):
+    with pytest.raises(ApiError) as caught:
+        await send_request(limited_client, "GET", echo_url, headers={"Authorization": "a\nb"})
+
+    assert caught.value.code is ErrorCode.UPSTREAM_UNAVAILABLE
 
 
 @pytest.mark.parametrize(("method", "expected_count"), [("GET", 2), ("POST", 1)])

@@ -10,6 +10,9 @@ from yarl import URL
 # Longer than limit_upstream_time allows, because a token refresh outlives its request.
 REQUEST_TIMEOUT_SECONDS = 30
 MAX_CONNECTION_COUNT = 500
+# A Content-Security-Policy can exceed aiohttp's default of 8 KB.
+MAX_HEADER_BYTES = 64 * 1024
+MAX_HEADER_COUNT = 256
 
 
 @dataclass(frozen=True)
@@ -29,7 +32,7 @@ class UpstreamResponse:
 class HttpClient:
     """Uses aiohttp, which needs a fraction of httpx's CPU time for a request.
 
-    aiohttp repeats a GET once when the service closes the connection, and never a POST.
+    aiohttp repeats a GET once when the connection closes before the response, and never a POST.
     """
 
     def __init__(self) -> None:
@@ -39,6 +42,9 @@ class HttpClient:
             cookie_jar=aiohttp.DummyCookieJar(),
             headers={"User-Agent": "Findline"},
             timeout=aiohttp.ClientTimeout(total=REQUEST_TIMEOUT_SECONDS),
+            max_line_size=MAX_HEADER_BYTES,
+            max_field_size=MAX_HEADER_BYTES,
+            max_headers=MAX_HEADER_COUNT,
         )
 
     async def request(self, method: str, url: str | URL, **options: Any) -> UpstreamResponse:

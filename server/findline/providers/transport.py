@@ -43,7 +43,8 @@ async def send_request(
         response = await client.request(method, url, **options)
     except TimeoutError as error:
         raise ApiError(ErrorCode.UPSTREAM_TIMEOUT) from error
-    except aiohttp.ClientError as error:
+    # ValueError: a token or cookie that the service issued is not a valid header value.
+    except (aiohttp.ClientError, ValueError) as error:
         logger.warning(
             "upstream_unreachable", url=remove_query(url), error_type=type(error).__name__
         )
