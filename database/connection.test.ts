@@ -32,10 +32,12 @@ test('a commit is synced to disk', async () => {
 });
 
 test('a batch with a failing statement stores nothing', async () => {
-  const { database, runBatch } = (await createTestServices()).context;
+  const { database, commitBatch } = (await createTestServices()).context;
   const insert = { sql: 'INSERT INTO stored_values (key, value) VALUES (?, ?)', parameters: ['key', '1'] };
 
-  await expect(runBatch(async () => ({ statements: [insert, insert], result: null }))).rejects.toMatchObject({
+  await expect(
+    commitBatch(async () => ({ statements: [insert, insert], result: null })),
+  ).rejects.toMatchObject({
     code: 'SQLITE_CONSTRAINT_PRIMARYKEY',
   });
 

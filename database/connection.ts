@@ -15,8 +15,8 @@ export interface DatabaseConnection {
   /** Holds the connection for statements that cannot run in a transaction, such as VACUUM and ATTACH. */
   runExclusive<T>(callback: (driver: SqlDriver) => Promise<T>): Promise<T>;
   /** Holds the connection while buildBatch reads from reader, and then commits its statements as one transaction. */
-  runBatch<T>(buildBatch: (reader: Database) => Promise<SqlBatch<T>>): Promise<T>;
-  /** Resolves when all work but runBatch that is now queued has ended. Background work calls it to give way to screens. */
+  commitBatch<T>(buildBatch: (reader: Database) => Promise<SqlBatch<T>>): Promise<T>;
+  /** Resolves when all work but commitBatch that is now queued has ended. An import calls it, so that queued queries run first. */
   waitForQueries(): Promise<void>;
   /** Copies the WAL into the database file after CHECKPOINT_DELAY_MS. */
   scheduleCheckpoint(): void;
@@ -78,7 +78,7 @@ export async function connectDatabase(driver: SqlDriver): Promise<DatabaseConnec
     runTransaction: (callback) =>
       enqueue(() => runInTransaction(driver, () => callback(transaction, driver))),
     runExclusive: (callback) => enqueue(() => callback(driver)),
-    runBatch: (buildBatch) =>
+    commitBatch: (buildBatch) =>
       mutex.runExclusive(async () => {
         const { statements, result } = await buildBatch(transaction);
         await commitStatements(driver, statements);

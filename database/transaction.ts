@@ -21,7 +21,7 @@ export async function runInTransaction<T>(driver: SqlDriver, callback: () => Pro
 /** Runs statements as one transaction, in one call to driver. */
 export async function commitStatements(driver: SqlDriver, statements: SqlStatement[]): Promise<void> {
   try {
-    await driver.executeBatch([
+    await driver.executeStatements([
       { sql: 'BEGIN IMMEDIATE', parameters: [] },
       ...statements,
       { sql: 'COMMIT', parameters: [] },

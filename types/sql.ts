@@ -16,7 +16,7 @@ export interface SqlDriver {
   /** Runs one statement and returns its rows as arrays. */
   execute(sql: string, parameters?: SqlValue[]): Promise<SqlValue[][]>;
   /** Runs statements that return no rows, in order, and stops at the first that fails. */
-  executeBatch(statements: SqlStatement[]): Promise<void>;
+  executeStatements(statements: SqlStatement[]): Promise<void>;
   /** Runs statements that have no parameters. */
   executeScript(sql: string): Promise<void>;
   close(): Promise<void>;

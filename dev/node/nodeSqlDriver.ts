@@ -23,7 +23,7 @@ export function openNodeSqlDriver(filePath: string): SqlDriver {
       statement.run(...parameters);
       return [];
     },
-    async executeBatch(statements) {
+    async executeStatements(statements) {
       for (const { sql, parameters } of statements) getStatement(sql).run(...parameters);
     },
     async executeScript(sql) {

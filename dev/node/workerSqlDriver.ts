@@ -8,19 +8,23 @@ import type { SqlRequest, SqlResponse } from './sqlWorker';
 /** The source file under tsx, and the bundle beside this one in the benchmark. */
 const WORKER_PATH = path.join(__dirname, `sqlWorker${path.extname(__filename)}`);
 /** A worker does not inherit tsx's loader. */
-const WORKER_OPTIONS = WORKER_PATH.endsWith('.ts') ? ['--require', 'tsx/cjs'] : [];
+const WORKER_EXEC_ARGUMENTS = WORKER_PATH.endsWith('.ts') ? ['--require', 'tsx/cjs'] : [];
 /** The worker keeps nothing between requests. A small young generation lowers the process's peak memory. */
 const YOUNG_GENERATION_MB = 4;
 
-/** Runs SQLite on a thread of its own, as expo-sqlite does on the phone. */
+/**
+ * Runs SQLite on a thread of its own. So does expo-sqlite, but there each statement of executeStatements is a
+ * call from JS, and here all are one message.
+ */
 export function openWorkerSqlDriver(filePath: string): SqlDriver {
   const worker = new Worker(WORKER_PATH, {
     workerData: filePath,
-    execArgv: WORKER_OPTIONS,
+    execArgv: WORKER_EXEC_ARGUMENTS,
     resourceLimits: { maxYoungGenerationSizeMb: YOUNG_GENERATION_MB },
   });
   let workerError: Error | null = null;
   worker.on('error', (error) => (workerError = error));
+  worker.on('exit', () => (workerError ??= new Error(`the worker of ${filePath} has exited`)));
 
   async function readResult<T>(): Promise<T> {
     const [response] = (await once(worker, 'message')) as [SqlResponse];
@@ -36,7 +40,7 @@ export function openWorkerSqlDriver(filePath: string): SqlDriver {
 
   return {
     execute: (sql, parameters) => callMethod('execute', sql, parameters),
-    executeBatch: (statements) => callMethod('executeBatch', statements),
+    executeStatements: (statements) => callMethod('executeStatements', statements),
     executeScript: (sql) => callMethod('executeScript', sql),
     async close() {
       await callMethod('close');

@@ -29,7 +29,7 @@ test('a batch runs in order, and stops at the first failure', async () => {
   });
   const statements = [1, 2, 3].map((value) => ({ sql: 'INSERT', parameters: [value] }));
 
-  await expect(driver.executeBatch(statements)).rejects.toThrow('disk is full');
+  await expect(driver.executeStatements(statements)).rejects.toThrow('disk is full');
 
   expect(executeAsync.mock.calls).toEqual([[[1]], [[2]]]);
 });

@@ -29,7 +29,7 @@ export function createExpoSqlDriver(connection: SQLiteDatabase): SqlDriver {
         const result = await statement.executeForRawResultAsync<Record<string, SqlValue>>(parameters);
         return result.getAllAsync();
       }),
-    async executeBatch(statements) {
+    async executeStatements(statements) {
       for (const { sql, parameters } of statements) {
         await withStatement(sql, (statement) => statement.executeAsync(parameters));
       }

@@ -27,11 +27,11 @@ describe('while SQLite writes the first batch', () => {
     services = await createTestServices();
     const { context } = services;
     const driver = await context.runExclusive(async (sqlDriver) => sqlDriver);
-    const { executeBatch } = driver;
+    const { executeStatements } = driver;
     const resumed = new Promise((resolve, reject) => ([resumeWrite, failWrite] = [resolve, reject]));
     jest
-      .spyOn(driver, 'executeBatch')
-      .mockImplementationOnce((statements) => resumed.then(() => executeBatch(statements)));
+      .spyOn(driver, 'executeStatements')
+      .mockImplementationOnce((statements) => resumed.then(() => executeStatements(statements)));
     writer = createBatchWriter(context, {
       job: { id: 'job', reportProgress: async () => undefined },
       report: await createChangeReport(context.database, 'job', 'query.gpx'),

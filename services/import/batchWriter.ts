@@ -80,7 +80,6 @@ export function createBatchWriter(context: ServiceContext, options: BatchWriterO
     boundsTracker.add(result.positions);
     childBoundsTracker.add(result.childPositions);
     hasUnpublishedChanges = true;
-    isWriting = false;
   }
 
   /** Resolves while SQLite is still writing, so that the next batch is parsed meanwhile. */
@@ -91,7 +90,7 @@ export function createBatchWriter(context: ServiceContext, options: BatchWriterO
     if (pendingWaypoints.length + pendingFailures.length === 0) return;
     isWriting = true;
     await new Promise<void>((resolve, reject) => {
-      activeWrite = writeBatch(resolve);
+      activeWrite = writeBatch(resolve).finally(() => (isWriting = false));
       // A failure after resolve is thrown by the next "await activeWrite".
       activeWrite.catch(reject);
     });

@@ -119,11 +119,11 @@ async function mergeRecords(
  * hundred at a time. The caller publishes the change, so that it can do so less often than it merges.
  */
 export function mergeWaypoints(
-  context: Pick<ServiceContext, 'runBatch' | 'platform'>,
+  context: Pick<ServiceContext, 'commitBatch' | 'platform'>,
   records: ImportedWaypoint[],
   options: MergeOptions,
 ): Promise<MergeResult> {
-  return context.runBatch(async (reader) => {
+  return context.commitBatch(async (reader) => {
     const now = new Date();
     // A date in the future would keep every later import from updating the records.
     const listedAt = options.listedAt && options.listedAt < now ? options.listedAt : now;

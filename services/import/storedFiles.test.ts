@@ -182,12 +182,12 @@ describe('an import that is killed inside a transaction', () => {
     const [directory, copyDirectory] = [createTemporaryDirectory(), createTemporaryDirectory()];
     services = await createTestServices(createNodeAdapters(directory));
     const driver = await services.context.runExclusive(async (sqlDriver) => sqlDriver);
-    const { executeBatch } = driver;
+    const { executeStatements } = driver;
     let commitCount = 0;
-    jest.spyOn(driver, 'executeBatch').mockImplementation(async (statements) => {
-      await executeBatch(statements.slice(0, -1));
+    jest.spyOn(driver, 'executeStatements').mockImplementation(async (statements) => {
+      await executeStatements(statements.slice(0, -1));
       if (++commitCount === 2) fs.cpSync(directory, copyDirectory, { recursive: true });
-      await executeBatch(statements.slice(-1));
+      await executeStatements(statements.slice(-1));
     });
     await importRecords(services, MANY_RECORDS);
     services = await createTestServices(createNodeAdapters(copyDirectory));
