@@ -4,7 +4,7 @@ import { yieldToEventLoop } from './eventLoop';
 import { isZipFile, listZipEntries, readZipEntry, type ZipEntry } from './zipEntries';
 
 /** A larger chunk decodes to a string that V8 allocates as a large object, which is slow. */
-const CHUNK_BYTES = 32 * 1024;
+const CHUNK_BYTES = 48 * 1024;
 /** The resource forks that macOS adds to a ZIP have the extension of the file that they describe. */
 const MACOS_ENTRY_PATTERN = /(^|\/)(__MACOSX\/|\._)/;
 

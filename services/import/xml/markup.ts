@@ -65,13 +65,8 @@ function decodeCodeUnit(_reference: string, decimal?: string, hexadecimal = ''):
 export function decodeText(escapedText: string): string {
   let text = escapedText;
   if (text.includes('&')) {
-    // Escaped HTML is mostly these three, and without a JIT replace is over twice as fast as decodeXML.
-    text = decodeXML(
-      text
-        .replace(/&lt;/g, '<')
-        .replace(/&gt;/g, '>')
-        .replace(/&quot;/g, '"'),
-    );
+    // Escaped HTML is mostly these two, and without a JIT replace is over twice as fast as decodeXML.
+    text = decodeXML(text.replace(/&lt;/g, '<').replace(/&gt;/g, '>'));
     if (text.includes('\uFFFD')) text = decodeXML(escapedText.replace(CODE_UNIT_REFERENCES, decodeCodeUnit));
   }
   if (CONTROL_CHARACTERS.test(text)) text = text.replace(FORBIDDEN_CHARACTERS, '').replace(/\r\n?/g, '\n');
