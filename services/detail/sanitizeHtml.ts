@@ -37,7 +37,7 @@ function getColourAttribute(attributes: Record<string, string>, mapColour: Colou
 
 /** Each level of these elements shrinks the text or its column, until nothing is legible. */
 function isNestedTooDeeply(tagName: string, openTagNames: string[]): boolean {
-  const hasReachedLimit = (pattern: RegExp, limit: number) =>
+  const hasReachedLimit = (pattern: RegExp, limit: number): boolean =>
     pattern.test(tagName) && openTagNames.filter((name) => pattern.test(name)).length >= limit;
   return (
     openTagNames.length >= MAX_HTML_DEPTH ||

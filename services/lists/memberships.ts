@@ -3,8 +3,9 @@ import { eq, inArray, type SQL, sql } from 'drizzle-orm';
 import type { Database } from '../../database/connection';
 import { listMemberships, userLists } from '../../database/schema/lists';
 import { waypoints } from '../../database/schema/waypoints';
+import { toSqlStatement } from '../../database/toSqlStatement';
 import { FLAG_LIST_IDS, type FlagListId, isFlagListId } from '../../types/list';
-import type { SqlStatement, SqlValue } from '../../types/sql';
+import type { SqlStatement } from '../../types/sql';
 import { hasListFlag, isInIdSet, matchAll } from '../waypoints/conditions';
 import { readIds } from '../waypoints/waypointRows';
 
@@ -56,8 +57,7 @@ export function buildAddMembersStatement(
   const query = isFlagListId(listId)
     ? buildFlagUpdate(database, listId, condition, true)
     : buildMembershipInsert(database, listId, condition);
-  const { sql: text, params } = query.toSQL();
-  return { sql: text, parameters: params as SqlValue[] };
+  return toSqlStatement(query);
 }
 
 export function removeMembersWhere(database: Database, listId: string, condition: SQL): Promise<string[]> {

@@ -1,11 +1,11 @@
 import { MAX_LISTED_FAILURE_COUNT } from '../../config/importLimits';
 import { MAX_KML_BYTES } from '../../config/overlays';
 import type { ImportFile } from '../../database/schema/files';
-import { jobRecords } from '../../database/schema/jobs';
 import { t } from '../../locales/i18n';
 import type { ShapeStyle } from '../../types/overlay';
 import { UserFacingError } from '../errors';
 import { deleteFile } from '../files/deleteFile';
+import { buildJobRecordInserts } from '../import/changeReport';
 import { filterDocuments, openDocuments, type SourceDocument } from '../import/documents';
 import type { FailedRecord } from '../import/gpx/readGpx';
 import { readTextChunks, type TextChunk } from '../import/textChunks';
@@ -73,9 +73,8 @@ async function reportFailures(
 ): Promise<void> {
   if (failures.length === 0) return;
   const listedFailures = failures.slice(0, MAX_LISTED_FAILURE_COUNT);
-  await context.database
-    .insert(jobRecords)
-    .values(listedFailures.map((failure) => ({ ...failure, jobId: job.id, kind: 'failed' as const })));
+  const statements = await buildJobRecordInserts(job.id, [], listedFailures);
+  await context.commitBatch(async () => ({ statements, result: undefined }));
   await job.reportProgress({ failed: failures.length });
 }
 

@@ -1,7 +1,6 @@
-import type { Query } from 'drizzle-orm';
-
 import { BULK_PAGE_CACHE_KB } from '../../config/waypointLimits';
-import type { SqlDriver, SqlValue } from '../../types/sql';
+import { type QueryBuilder, toSqlStatement } from '../../database/toSqlStatement';
+import type { SqlDriver } from '../../types/sql';
 import type { ServiceContext } from '../ServiceContext';
 
 /**
@@ -29,7 +28,7 @@ export function runBulkWrite(
 }
 
 /** Runs outside a transaction, because there SQLite would keep a copy of every changed page in memory. */
-export function runBulkStatement(context: ServiceContext, statement: { toSQL(): Query }): Promise<void> {
-  const { sql, params } = statement.toSQL();
-  return runBulkWrite(context, (driver) => driver.execute(sql, params as SqlValue[]));
+export function runBulkStatement(context: ServiceContext, query: QueryBuilder): Promise<void> {
+  const { sql, parameters } = toSqlStatement(query);
+  return runBulkWrite(context, (driver) => driver.execute(sql, parameters));
 }

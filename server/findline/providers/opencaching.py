@@ -56,7 +56,7 @@ CACHE_FIELDS = (
     "my_notes|attr_acodes|attrnames|alt_wpts|latest_logs"
 )
 CACHES_METHOD = "caches/geocaches"
-FORM_TYPE = "application/x-www-form-urlencoded"
+FORM_CONTENT_TYPE = "application/x-www-form-urlencoded"
 SIGN_AGAIN_REASONS = {"invalid_timestamp", "nonce_already_used"}
 
 
@@ -245,7 +245,9 @@ class OpenCachingProvider:
         if http_method == "GET":
             url, headers, body = auth.prepare("GET", f"{url}?{form}", {}, None)
         else:
-            url, headers, body = auth.prepare("POST", url, {"Content-Type": FORM_TYPE}, form)
+            url, headers, body = auth.prepare(
+                "POST", url, {"Content-Type": FORM_CONTENT_TYPE}, form
+            )
         signed_url = URL(url, encoded=True)
         return await send_request(
             self._http_client, http_method, signed_url, headers=headers, data=body or None

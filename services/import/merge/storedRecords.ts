@@ -36,7 +36,7 @@ export interface Draft extends WaypointRecord {
 }
 
 /** A first import matches nothing, and this query costs far less than those that load the drafts. */
-async function hasStoredRecords(database: Database, codes: string[]): Promise<boolean> {
+async function isAnyCodeStored(database: Database, codes: string[]): Promise<boolean> {
   const matches = await database
     .select({ id: waypoints.id })
     .from(waypoints)
@@ -134,7 +134,7 @@ export async function loadStoredDrafts(
   const parentCodes = new Set(childRecords.flatMap(getParentCodes));
   const orphanParentCodes = topLevelRecords.flatMap(getParentReferences);
   // orphanParentCodes includes the code of every top-level record.
-  if (!(await hasStoredRecords(database, [...orphanParentCodes, ...parentCodes])))
+  if (!(await isAnyCodeStored(database, [...orphanParentCodes, ...parentCodes])))
     return { topLevel: [], children: [] };
 
   const topLevel = await loadTopLevelDrafts(database, [...cacheCodes, ...parentCodes], plainRecords);
